@@ -1,0 +1,56 @@
+import * as z from 'zod';
+import { feedAnswer, isoInstant, richText } from './common.ts';
+
+export const vehicle = z.enum(['train', 'bus', 'ferry']);
+
+export const destination = z.object({
+  id: z.string(),
+  name: z.string(),
+  via: z.string().nullable().describe('With its leading word: "via Crewe".'),
+});
+
+/** How a departure serves the station named by `to`. */
+const journey = z.object({
+  arrivesAt: isoInstant.nullable().describe('The expected arrival, else the booked one.'),
+  isArrivalUncertain: z.boolean().describe('The train is delayed by an unknown amount.'),
+  minutes: z.number().nullable(),
+  isFirstToArrive: z.boolean(),
+  isCallCancelled: z.boolean().describe('The train no longer calls there.'),
+  portion: z
+    .object({ destinationName: z.string(), dividesAtName: z.string(), end: z.enum(['front', 'rear']).nullable() })
+    .nullable()
+    .describe('The part of a dividing train to travel in.'),
+});
+export type Journey = z.infer<typeof journey>;
+
+export const departure = z
+  .object({
+    serviceId: z.string(),
+    stationId: z.string(),
+    scheduled: z.string().describe('HH:mm in Britain.'),
+    expected: z.string().describe('HH:mm, "On time", "Delayed", "Cancelled" or "No report".'),
+    scheduledAt: isoInstant,
+    expectedAt: isoInstant.nullable(),
+    lateMinutes: z.number().nullable(),
+    minutesAway: z.number().nullable(),
+    platform: z.string().nullable(),
+    formerPlatform: z.string().nullable().describe('The platform shown before this one, if it has changed.'),
+    destinationId: z.string(),
+    destinationName: z.string().describe('Every destination, joined by "&".'),
+    destinations: z.array(destination),
+    bookedDestinationName: z.string().nullable().describe('Where the train was to go, if it now ends short.'),
+    operator: z.string(),
+    vehicle,
+    carriages: z.number().nullable(),
+    isCancelled: z.boolean(),
+    reason: z.string().nullable().describe('Why it is cancelled, cut short or late.'),
+    journey: journey.nullable(),
+  })
+  .meta({ id: 'Departure' });
+export type Departure = z.infer<typeof departure>;
+
+export const departuresAnswer = feedAnswer.extend({
+  departures: z.array(departure),
+  messages: z.array(richText).describe("The station's notices."),
+});
+export type DeparturesAnswer = z.infer<typeof departuresAnswer>;

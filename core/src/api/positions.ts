@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import { feedAnswer, isoInstant } from './common.ts';
+
+/** The next few minutes of a train's estimated movement. The arrays are keyframes, with straight lines between. */
+export const trajectory = z
+  .object({
+    path: z.string().describe('The track that the estimate and its uncertainty cover, as an encoded polyline.'),
+    startsAt: isoInstant,
+    seconds: z.array(z.number()).describe('Rising, from `startsAt`. The train is held at the first and the last.'),
+    metres: z.array(z.number()).describe('How far along the path the train probably is.'),
+    behindMetres: z.array(z.number()).describe('How far behind that it may be. With `aheadMetres`, an 80% bound.'),
+    aheadMetres: z.array(z.number()),
+  })
+  .meta({ id: 'Trajectory' });
+export type Trajectory = z.infer<typeof trajectory>;
+
+export const trainPosition = z
+  .object({
+    serviceId: z.string(),
+    runKey: z.string().describe('The same for one train under any of its service ids. Not for storing.'),
+    lat: z.number(),
+    lon: z.number(),
+    bearingDeg: z.number(),
+    estimated: z.literal(true),
+    uncertaintyMetres: z.number(),
+    status: z.enum(['early', 'onTime', 'late', 'cancelled']),
+    lateMinutes: z.number(),
+    isDelayUnknown: z.boolean(),
+    stale: z.boolean().describe('Its last report is over 15 minutes old, and it is shown there.'),
+    computedAt: isoInstant,
+    headcode: z.string().nullable(),
+    operator: z.string(),
+    destinationName: z.string(),
+    lastReport: z
+      .object({ name: z.string(), event: z.enum(['arrived', 'departed', 'passed']), at: isoInstant })
+      .nullable(),
+    call: z
+      .object({
+        stationId: z.string(),
+        scheduled: z.string(),
+        expected: z.string(),
+        arrivesAt: isoInstant.nullable(),
+        departsAt: isoInstant.nullable(),
+        platform: z.string().nullable(),
+      })
+      .nullable()
+      .describe('Its call at the station that was asked about.'),
+    trajectory,
+  })
+  .meta({ id: 'TrainPosition' });
+export type TrainPosition = z.infer<typeof trainPosition>;
+
+export const positionsAnswer = feedAnswer.extend({ positions: z.array(trainPosition) });
+export type PositionsAnswer = z.infer<typeof positionsAnswer>;
+
+/** The whole of one service's way over the track. */
+export const routeAnswer = feedAnswer.extend({
+  paths: z.array(z.string()).describe('Encoded polylines in running order: several if part of the way is unknown.'),
+  calls: z.array(z.object({ stationId: z.string(), name: z.string(), lat: z.number(), lon: z.number() })),
+});
+export type RouteAnswer = z.infer<typeof routeAnswer>;

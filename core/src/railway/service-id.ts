@@ -1,0 +1,52 @@
+import { MINUTE_MS, type Instant } from '../time/instant.ts';
+import type { Run } from './run.ts';
+
+/**
+ * Names a rail service by what the public timetable says of one of its calls. Every source knows those facts, so an id
+ * works on any server, from either source, and after the train has left the board.
+ */
+export interface ServiceRef {
+  readonly crs: string;
+  /** The booked departure; at the end of a run, the booked arrival. */
+  readonly bookedAt: Instant;
+  readonly operatorCode: string;
+  /** The next and the last booked call, cancelled or not. They tell apart trains that leave in the same minute. */
+  readonly nextCrs: string;
+  readonly lastCrs: string;
+}
+
+const NO_CODE = 'ZZZ';
+const ID = /^([A-Z]{3})-(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)Z-([A-Z0-9]{2})-([A-Z]{3})-([A-Z]{3})$/;
+
+const codeOf = (crs: string | null | undefined) => (crs && /^[A-Z]{3}$/.test(crs) ? crs : NO_CODE);
+
+/** Null where the point is not a timetabled call at a station. */
+export function serviceRefOf(run: Run, index: number): ServiceRef | null {
+  const point = run.points[index];
+  const bookedAt = point?.departure?.booked ?? point?.arrival?.booked;
+  if (!point?.crs || bookedAt == null) return null;
+  const onward = run.points.slice(index + 1).filter(({ kind }) => kind === 'call');
+  return {
+    crs: point.crs,
+    bookedAt: bookedAt - (bookedAt % MINUTE_MS),
+    operatorCode: /^[A-Z0-9]{2}$/.test(run.operatorCode) ? run.operatorCode : 'ZZ',
+    nextCrs: codeOf((onward[0] ?? point).crs),
+    lastCrs: codeOf((onward.at(-1) ?? point).crs),
+  };
+}
+
+/** For example `KGX-20270107T1000Z-GR-YRK-EDB`. */
+export function formatServiceId(ref: ServiceRef): string {
+  const minute = new Date(ref.bookedAt).toISOString().slice(0, 16).replace(/[-:]/g, '');
+  return `${ref.crs}-${minute}Z-${ref.operatorCode}-${ref.nextCrs}-${ref.lastCrs}`;
+}
+
+export function parseServiceId(id: string): ServiceRef | null {
+  const match = ID.exec(id.trim().toUpperCase());
+  if (!match) return null;
+  const [, crs = '', year, month, day, hour, minute, operatorCode = '', nextCrs = '', lastCrs = ''] = match;
+  const bookedAt = Date.UTC(Number(year), Number(month) - 1, Number(day), Number(hour), Number(minute));
+  const ref = { crs, bookedAt, operatorCode, nextCrs, lastCrs };
+  // Date.UTC rolls an impossible date over, and then the id no longer reads the same.
+  return formatServiceId(ref) === match[0] ? ref : null;
+}

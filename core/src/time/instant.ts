@@ -1,0 +1,17 @@
+/** Milliseconds since the Unix epoch. */
+export type Instant = number;
+
+export interface Clock {
+  now(): Instant;
+}
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function toIso(instant: Instant): string;
+export function toIso(instant: Instant | null): string | null;
+export function toIso(instant: Instant | null): string | null {
+  return instant === null ? null : new Date(instant).toISOString();
+}
