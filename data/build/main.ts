@@ -1,0 +1,31 @@
+import { writeFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+import { SourceError, Sources } from './sources.ts';
+import { buildStations, readRailStations } from './stations.ts';
+import { formatTable } from './table-format.ts';
+import { readUndergroundLines } from './underground-source.ts';
+
+function buildTables(sources: Sources) {
+  const railStations = readRailStations(sources);
+  const lines = readUndergroundLines(sources);
+  return {
+    stations: buildStations(railStations, lines),
+    'underground-lines': { lines: lines.map(({ id, name, colour }) => ({ id, name, colour })) },
+  };
+}
+
+try {
+  const [folder] = process.argv.slice(2);
+  if (!folder) throw new SourceError('Name the folder of open data: npm run data -- DIR');
+
+  // Every table is built before any is written, so that a bad source leaves the last build whole.
+  for (const [name, table] of Object.entries(buildTables(new Sources(folder)))) {
+    const text = formatTable(table);
+    writeFileSync(new URL(`../tables/${name}.json`, import.meta.url), text);
+    console.log(`data/tables/${name}.json: ${Math.ceil(gzipSync(text).length / 1000)} kB gzipped`);
+  }
+} catch (error) {
+  if (!(error instanceof SourceError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

@@ -1,0 +1,10 @@
+/** JSON with one row a line, so that a change of source gives a diff that can be read. */
+export function formatTable(table: object): string {
+  const fields = Object.entries(table).map(([name, value]) => {
+    const text = Array.isArray(value)
+      ? `[\n${value.map((row) => JSON.stringify(row)).join(',\n')}\n]`
+      : JSON.stringify(value);
+    return `${JSON.stringify(name)}: ${text}`;
+  });
+  return `{\n${fields.join(',\n')}\n}\n`;
+}

@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { lonLat, type Sources } from './sources.ts';
+
+const manifest = z.object({
+  lines: z.array(z.object({ id: z.string(), name: z.string(), mode: z.string(), color: z.string() })),
+});
+
+const branch = z.object({
+  direction: z.enum(['inbound', 'outbound']),
+  stops: z.array(z.object({ id: z.string(), name: z.string(), lat: z.number(), lon: z.number() })).min(2),
+  segments: z.array(z.array(lonLat).min(2)),
+});
+
+/** A piece of a line between two forks or ends, in one direction. `segments[i]` leads on from `stops[i]`. */
+export type Branch = z.infer<typeof branch>;
+
+export interface SourceLine {
+  readonly id: string;
+  readonly name: string;
+  readonly colour: string;
+  readonly branches: readonly Branch[];
+}
+
+export function readUndergroundLines(sources: Sources): SourceLine[] {
+  return sources
+    .json('london/manifest.json', manifest)
+    .lines.filter((line) => line.mode === 'tube')
+    .map(({ id, name, color }) => ({
+      id,
+      name,
+      colour: color,
+      branches: sources.json(`london/branches/${id}.json`, z.object({ branches: z.array(branch) })).branches,
+    }));
+}
