@@ -6,31 +6,45 @@ export const trajectory = z
   .object({
     path: z.string().describe('The track that the estimate and its uncertainty cover, as an encoded polyline.'),
     startsAt: isoInstant,
-    seconds: z.array(z.number()).describe('Rising, from `startsAt`. The train is held at the first and the last.'),
+    seconds: z
+      .array(z.number())
+      .describe('From `startsAt`, never falling. The train is held at the first and the last, and jumps at a repeat.'),
     metres: z.array(z.number()).describe('How far along the path the train probably is.'),
-    behindMetres: z.array(z.number()).describe('How far behind that it may be. With `aheadMetres`, an 80% bound.'),
-    aheadMetres: z.array(z.number()),
+    behindMetres: z
+      .array(z.number())
+      .optional()
+      .describe("How far behind that it may be. With `aheadMetres`, an 80% bound. An area's trains go without."),
+    aheadMetres: z.array(z.number()).optional(),
   })
   .meta({ id: 'Trajectory' });
 export type Trajectory = z.infer<typeof trajectory>;
 
-export const trainPosition = z
+/** As much as it takes to draw and name a train. */
+export const trainMarker = z
   .object({
     serviceId: z.string(),
     runKey: z.string().describe('The same for one train under any of its service ids. Not for storing.'),
-    lat: z.number(),
-    lon: z.number(),
-    bearingDeg: z.number(),
-    estimated: z.literal(true),
-    uncertaintyMetres: z.number(),
     status: z.enum(['early', 'onTime', 'late', 'cancelled']),
     lateMinutes: z.number(),
     isDelayUnknown: z.boolean(),
     stale: z.boolean().describe('Its last report is over 15 minutes old, and it is shown there.'),
-    computedAt: isoInstant,
+    staleAt: isoInstant.optional().describe('When it turns stale, if that falls within the trajectory.'),
     headcode: z.string().nullable(),
-    operator: z.string(),
     destinationName: z.string(),
+    trajectory,
+  })
+  .meta({ id: 'TrainMarker' });
+export type TrainMarker = z.infer<typeof trainMarker>;
+
+export const trainPosition = trainMarker
+  .extend({
+    lat: z.number(),
+    lon: z.number(),
+    bearingDeg: z.number(),
+    estimated: z.literal(true),
+    uncertaintyMetres: z.number().describe('The train is within this distance four times in five.'),
+    computedAt: isoInstant,
+    operator: z.string(),
     lastReport: z
       .object({ name: z.string(), event: z.enum(['arrived', 'departed', 'passed']), at: isoInstant })
       .nullable(),
@@ -45,13 +59,19 @@ export const trainPosition = z
       })
       .nullable()
       .describe('Its call at the station that was asked about.'),
-    trajectory,
   })
   .meta({ id: 'TrainPosition' });
 export type TrainPosition = z.infer<typeof trainPosition>;
 
-export const positionsAnswer = feedAnswer.extend({ positions: z.array(trainPosition) });
+const trainsAnswer = feedAnswer.extend({
+  offersAllTrains: z.boolean().describe('Whether the server now knows every train, and so answers for an area.'),
+});
+
+export const positionsAnswer = trainsAnswer.extend({ positions: z.array(trainPosition) });
 export type PositionsAnswer = z.infer<typeof positionsAnswer>;
+
+export const areaAnswer = trainsAnswer.extend({ positions: z.array(trainMarker) });
+export type AreaAnswer = z.infer<typeof areaAnswer>;
 
 /** The whole of one service's way over the track. */
 export const routeAnswer = feedAnswer.extend({
