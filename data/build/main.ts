@@ -3,6 +3,8 @@ import { gzipSync } from 'node:zlib';
 import { SourceError, Sources } from './sources.ts';
 import { buildStations, readRailStations } from './stations.ts';
 import { formatTable } from './table-format.ts';
+import { buildStationTiplocs, buildTimingPoints } from './timing-points.ts';
+import { buildTrack } from './track.ts';
 import { readUndergroundLines } from './underground-source.ts';
 
 function buildTables(sources: Sources) {
@@ -10,6 +12,9 @@ function buildTables(sources: Sources) {
   const lines = readUndergroundLines(sources);
   return {
     stations: buildStations(railStations, lines),
+    'station-tiplocs': buildStationTiplocs(railStations),
+    'timing-points': buildTimingPoints(sources),
+    track: buildTrack(sources),
     'underground-lines': { lines: lines.map(({ id, name, colour }) => ({ id, name, colour })) },
   };
 }

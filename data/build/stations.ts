@@ -3,6 +3,7 @@ import type { Station } from '@train-times/core/api/stations';
 import { distanceMetres } from '@train-times/core/geometry/place';
 import * as z from 'zod';
 import { decimal, type Sources } from './sources.ts';
+import { toMetre } from './table-format.ts';
 import type { SourceLine } from './underground-source.ts';
 
 /** Where a source's name is not the one on the signs. */
@@ -86,7 +87,8 @@ function siteName({ name }: Station): string {
   return name.replace(/^London | \(.*\)|'/g, '');
 }
 
-function toRow({ id, name, lat, lon, lines, interchanges }: Station) {
+function toRow({ id, name, lines, interchanges, ...place }: Station) {
+  const { lat, lon } = toMetre(place);
   const links = lines.length + interchanges.length > 0 ? [lines, interchanges] : [];
-  return [id, name, Number(lat.toFixed(5)), Number(lon.toFixed(5)), ...links];
+  return [id, name, lat, lon, ...links];
 }

@@ -1,0 +1,57 @@
+import { LRUCache } from 'lru-cache';
+import type { Path } from '../geometry/path.ts';
+import type { Place } from '../geometry/place.ts';
+import { pathOfLeg } from './leg-path.ts';
+import { LegSearch, startingStands, type Leg, type Stand } from './leg-search.ts';
+import type { TrackNetwork } from './network.ts';
+
+const CACHED_LEGS = 40_000;
+
+/** Finds the rails that a train follows through a series of places. */
+export class TrackRouter {
+  private readonly network: TrackNetwork;
+  private readonly search: LegSearch;
+  /** A day's trains share a few thousand legs, so each is drawn and held in memory once. */
+  private readonly paths = new LRUCache<string, Path>({ max: CACHED_LEGS });
+
+  constructor(network: TrackNetwork) {
+    this.network = network;
+    this.search = new LegSearch(network.ways.length);
+  }
+
+  /**
+   * One leg for each consecutive pair of places; null where either is off the railway or no track joins them.
+   * Where a place has several lines, the choice is made over the whole series, so that legs meet wherever they can.
+   */
+  route(places: readonly Place[]): (Path | null)[] {
+    const standsAt = this.standsThrough(places);
+    const paths: (Path | null)[] = [];
+    let stand: Stand | undefined;
+    for (let i = places.length - 1; i > 0; i--) {
+      const leg: Leg | null | undefined = (stand ?? cheapest(standsAt[i]!))?.leg;
+      paths.push(leg ? this.pathOf(leg) : null);
+      stand = leg?.lastStep.from;
+    }
+    return paths.reverse();
+  }
+
+  private standsThrough(places: readonly Place[]): Stand[][] {
+    let stands: Stand[] = [];
+    return places.map((place) => {
+      const site = this.network.siteAt(place);
+      const reached = site.berths.length > 0 ? this.search.advance(stands, site) : [];
+      return (stands = reached.length > 0 ? reached : startingStands(site));
+    });
+  }
+
+  private pathOf(leg: Leg): Path {
+    const key = `${leg.lastStep.from.berth.id} ${leg.to.id}`;
+    let path = this.paths.get(key);
+    if (!path) this.paths.set(key, (path = pathOfLeg(leg)));
+    return path;
+  }
+}
+
+function cheapest(stands: readonly Stand[]): Stand | undefined {
+  return stands.reduce<Stand | undefined>((best, stand) => (best && best.cost <= stand.cost ? best : stand), undefined);
+}

@@ -1,0 +1,11 @@
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Place } from '@train-times/core/geometry/place';
+import simplify from 'simplify-js';
+
+/** Leaves out the vertices that a line can do without while it stays within the tolerance. */
+export function simplifyLine(line: readonly Place[], toleranceMetres: number): Place[] {
+  // A degree of longitude is longest at the line's southern end, so that scale never understates an error.
+  const southLat = line.reduce((least, { lat }) => Math.min(least, lat), Infinity);
+  const shrink = Math.cos(southLat * RADIANS_PER_DEGREE);
+  const points = line.map((place) => ({ x: place.lon * shrink, y: place.lat, place }));
+  return (simplify(points, toleranceMetres / METRES_PER_DEGREE, true) as typeof points).map(({ place }) => place);
+}
