@@ -1,11 +1,14 @@
 import { writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
+import { buildCoast } from './coast.ts';
 import { SourceError, Sources } from './sources.ts';
 import { buildStations, readRailStations } from './stations.ts';
 import { formatTable } from './table-format.ts';
 import { buildStationTiplocs, buildTimingPoints } from './timing-points.ts';
 import { buildTrack } from './track.ts';
+import { buildUndergroundRoutes } from './underground-routes.ts';
 import { readUndergroundLines } from './underground-source.ts';
+import { buildUndergroundTrack } from './underground-track.ts';
 
 function buildTables(sources: Sources) {
   const railStations = readRailStations(sources);
@@ -15,6 +18,9 @@ function buildTables(sources: Sources) {
     'station-tiplocs': buildStationTiplocs(railStations),
     'timing-points': buildTimingPoints(sources),
     track: buildTrack(sources),
+    coast: buildCoast(sources),
+    'underground-routes': buildUndergroundRoutes(lines),
+    'underground-track': buildUndergroundTrack(lines),
     'underground-lines': { lines: lines.map(({ id, name, colour }) => ({ id, name, colour })) },
   };
 }

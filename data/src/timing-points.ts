@@ -21,3 +21,7 @@ export function timingPointName(tiploc: string): string | null {
 export function tiplocsOf(crs: string): readonly string[] {
   return tiplocsByCrs.get(crs) ?? [];
 }
+
+export function allTiplocs(): string[] {
+  return [...points.keys()];
+}
