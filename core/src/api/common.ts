@@ -9,6 +9,9 @@ export const feedAnswer = z.object({
 });
 export type FeedAnswer = z.infer<typeof feedAnswer>;
 
+/** Repeats `generatedAt`. With a 304 it is newer than the one in the body that the caller holds. */
+export const GENERATED_AT_HEADER = 'Generated-At';
+
 /** A feed's HTML as plain structure. No markup reaches a client, and links are http or https. */
 export const richText = z
   .array(

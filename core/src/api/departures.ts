@@ -52,5 +52,6 @@ export type Departure = z.infer<typeof departure>;
 export const departuresAnswer = feedAnswer.extend({
   departures: z.array(departure),
   messages: z.array(richText).describe("The station's notices."),
+  listedUntil: isoInstant.optional().describe('Only on a stale board whose later trains could not be fetched.'),
 });
 export type DeparturesAnswer = z.infer<typeof departuresAnswer>;

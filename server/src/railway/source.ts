@@ -13,6 +13,8 @@ export interface Sourced<T> {
 export interface StationCalls {
   readonly calls: readonly Call[];
   readonly messages: readonly RichText[];
+  /** Where the list ends, if the source could not reach the end of the two hours. */
+  readonly listedUntil?: Instant;
 }
 
 /**

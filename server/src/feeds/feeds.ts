@@ -1,0 +1,19 @@
+import type { FeedHealth } from '@train-times/core/api/health';
+import type { Clock } from '@train-times/core/time/instant';
+import type { Logger } from 'pino';
+import { FEED_NAMES, type FeedName, type Settings } from '../settings.ts';
+import { Feed } from './feed.ts';
+
+/** A feed with no key is null, so nothing can contact it. */
+export type Feeds = Readonly<Record<FeedName, Feed | null>>;
+
+export const FEED_OFF: FeedHealth = { state: 'off', ageSeconds: null, problem: null };
+
+export function openFeeds(settings: Settings['feeds'], clock: Clock, log: Logger): Feeds {
+  const open = (name: FeedName) => settings[name] && new Feed(settings[name], clock, log.child({ feed: name }));
+  return Object.fromEntries(FEED_NAMES.map((name) => [name, open(name)])) as Feeds;
+}
+
+export function healthOf(feeds: Feeds): Record<string, FeedHealth> {
+  return Object.fromEntries(FEED_NAMES.map((name) => [name, feeds[name]?.health() ?? FEED_OFF]));
+}

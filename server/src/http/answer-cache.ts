@@ -1,0 +1,92 @@
+import { GENERATED_AT_HEADER } from '@train-times/core/api/common';
+import { MINUTE_MS, SECOND_MS, toIso, type Clock, type Instant } from '@train-times/core/time/instant';
+import type { FastifyReply } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import { isDeepStrictEqual } from 'node:util';
+import type { Sourced } from '../railway/source.ts';
+import { PreparedAnswer } from './prepared-answer.ts';
+
+const MAX_BYTES = 64 * 1024 * 1024;
+/** Counted for each answer besides its JSON, so that a flood of tiny ones is bounded too. */
+const OVERHEAD_BYTES = 2048;
+/** How long an answer is sent without asking its source whether anything has changed. */
+const UNCHECKED_MS = SECOND_MS;
+/** Phones always ask, conditionally. A CDN may answer them for a few seconds. */
+const CACHE_CONTROL = 'public, max-age=0, s-maxage=5';
+
+interface Recipe<T> {
+  /** Names the answer among those of every route. */
+  readonly key: string;
+  readonly read: () => Promise<Sourced<T>>;
+  /** Makes the answer, but for `stale` and `generatedAt`. */
+  readonly present: (value: T, now: Instant) => object;
+  /** How long what `present` made holds good while `read` gives an equal value. */
+  readonly reuseMs: number;
+}
+
+interface Entry {
+  readonly answer: PreparedAnswer;
+  readonly source: Sourced<unknown>;
+  readonly madeAt: Instant;
+  checkedAt: Instant;
+}
+
+const isWithin = (spanMs: number, then: Instant, now: Instant) => now >= then && now - then < spanMs;
+
+/** `generatedAt` moves with every refresh. It stays out of the ETag, and a header brings it with each 304. */
+function prepare(body: object, source: Sourced<unknown>): PreparedAnswer {
+  const generatedAt = toIso(source.generatedAt);
+  const substance = JSON.stringify({ ...body, stale: source.stale });
+  const json = `${substance.slice(0, -1)},"generatedAt":"${generatedAt}"}`;
+  return new PreparedAnswer(json, { 'cache-control': CACHE_CONTROL, [GENERATED_AT_HEADER]: generatedAt }, substance);
+}
+
+/** Keeps the bytes of recent feed answers, so that most requests cost one look-up. */
+export class AnswerCache {
+  private readonly clock: Clock;
+  private readonly renewals = new Map<string, Promise<PreparedAnswer>>();
+  private readonly entries = new LRUCache<string, Entry>({
+    maxSize: MAX_BYTES,
+    sizeCalculation: ({ answer }) => answer.bytes.length + OVERHEAD_BYTES,
+    // Only to let go of the runs behind answers that nobody asks for any more.
+    ttl: MINUTE_MS,
+    ttlAutopurge: true,
+  });
+
+  constructor(clock: Clock) {
+    this.clock = clock;
+  }
+
+  async send<T>(reply: FastifyReply, recipe: Recipe<T>): Promise<void> {
+    const answer = this.recent(recipe.key) ?? (await this.shareRenewal(recipe));
+    answer.send(reply);
+  }
+
+  /** Never a stale answer: its feed may be back. */
+  private recent(key: string): PreparedAnswer | null {
+    const entry = this.entries.get(key);
+    if (!entry || entry.source.stale) return null;
+    return isWithin(UNCHECKED_MS, entry.checkedAt, this.clock.now()) ? entry.answer : null;
+  }
+
+  private shareRenewal<T>(recipe: Recipe<T>): Promise<PreparedAnswer> {
+    const renewal = this.renewals.get(recipe.key) ?? this.renew(recipe).finally(() => this.renewals.delete(recipe.key));
+    this.renewals.set(recipe.key, renewal);
+    return renewal;
+  }
+
+  private async renew<T>({ key, read, present, reuseMs }: Recipe<T>): Promise<PreparedAnswer> {
+    const source = await read();
+    const now = this.clock.now();
+    const old = this.entries.get(key);
+    const isReusable = old && isWithin(reuseMs, old.madeAt, now) && old.source.stale === source.stale;
+    // Runs never change, so the comparison stops at each one that is the same object.
+    if (isReusable && isDeepStrictEqual(old.source.value, source.value)) {
+      old.checkedAt = now;
+      return old.answer;
+    }
+    const answer = prepare(present(source.value, now), source);
+    this.entries.set(key, { answer, source, madeAt: now, checkedAt: now });
+    return answer;
+  }
+}

@@ -1,0 +1,11 @@
+import { healthAnswer, type FeedHealth } from '@train-times/core/api/health';
+import type { Api } from '../api.ts';
+
+const schema = { summary: "Whether the server is serving, and each feed's state", response: { 200: healthAnswer } };
+
+export function healthRoute(api: Api, feeds: () => Record<string, FeedHealth>): void {
+  // A load balancer must not take a busy server for a dead one.
+  api.get('/health', { schema, config: { rateLimit: false } }, (_request, reply) =>
+    reply.header('cache-control', 'no-store').send({ status: 'ok', feeds: feeds() }),
+  );
+}

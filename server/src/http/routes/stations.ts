@@ -1,0 +1,24 @@
+import { errorAnswer } from '@train-times/core/api/common';
+import { stationsAnswer, type StationsAnswer } from '@train-times/core/api/stations';
+import * as z from 'zod';
+import type { Api } from '../api.ts';
+import { PreparedAnswer } from '../prepared-answer.ts';
+import type { RouteParts } from '../route-parts.ts';
+
+const schema = {
+  summary: 'Every rail and Underground station',
+  querystring: z.object({
+    version: z.coerce.number('must be a whole number').int().optional().describe('The version that the caller holds.'),
+  }),
+  response: { 200: stationsAnswer, default: errorAnswer },
+};
+
+const prepare = (answer: StationsAnswer) =>
+  new PreparedAnswer(JSON.stringify(answer), { 'cache-control': 'public, max-age=0, s-maxage=3600' });
+
+export function stationsRoute(api: Api, { stations }: RouteParts): void {
+  const { version, all } = stations;
+  const current = prepare({ version });
+  const whole = prepare({ version, stations: [...all] });
+  api.get('/stations', { schema }, ({ query }, reply) => (query.version === version ? current : whole).send(reply));
+}
