@@ -31,6 +31,7 @@ export function lengthMetres(path: Path): number {
 
 /** The index of the interval of a rising series that holds `value`; the first or last one if it lies outside. */
 export function intervalAt(series: readonly number[], value: number): number {
+  'worklet';
   let low = 0;
   let high = series.length - 2;
   while (low < high) {

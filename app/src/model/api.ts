@@ -1,0 +1,58 @@
+import { QueryClient } from '@tanstack/query-core';
+import { SECOND_MS } from '@train-times/core/time/instant';
+import type { Services } from '../platform/services';
+import { ServerClock } from './server-clock';
+
+/** Longer than the server waits for a feed, so that its stale answer has time to arrive. */
+const TIMEOUT_MS = 12 * SECOND_MS;
+
+export class ApiFailure extends Error {
+  /** The HTTP status, or null if no readable answer came. */
+  readonly status: number | null;
+
+  constructor(status: number | null) {
+    super(status === null ? 'The server could not be reached' : `The server answered ${status}`);
+    this.status = status;
+  }
+}
+
+/** A path with a query string. Parameters that are null are left out. */
+export function apiPath(path: string, query: Record<string, string | null>): string {
+  const given = Object.entries(query).filter((entry): entry is [string, string] => entry[1] !== null);
+  return `${path}?${new URLSearchParams(given).toString()}`;
+}
+
+type Connection = Pick<Services, 'apiUrl' | 'fetch' | 'clock'>;
+
+/** The app's one way to the server. */
+export class Api {
+  readonly clock: ServerClock;
+  /** Recent answers by path, shared between screens. */
+  readonly answers = new QueryClient();
+  private readonly connection: Connection;
+
+  constructor(connection: Connection) {
+    this.connection = connection;
+    this.clock = new ServerClock(connection.clock);
+  }
+
+  /** Rejects with an `ApiFailure`. */
+  async request<Answer>(path: string, init: RequestInit = {}): Promise<Answer> {
+    const { apiUrl, fetch, clock } = this.connection;
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
+    const askedAt = clock.now();
+    try {
+      const response = await fetch(apiUrl + path, { ...init, signal: abort.signal });
+      if (!response.ok) throw new ApiFailure(response.status);
+      const answer = (await response.json()) as Answer & object;
+      // Only feed answers are too short-lived to have sat in a cache for long.
+      if ('generatedAt' in answer) this.clock.learn(response.headers, clock.now() - askedAt);
+      return answer;
+    } catch (error) {
+      throw error instanceof ApiFailure ? error : new ApiFailure(null);
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+}

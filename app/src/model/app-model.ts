@@ -1,0 +1,32 @@
+import { createContext, use } from 'react';
+import type { Services } from '../platform/services';
+import { Api } from './api';
+import { Preferences } from './preferences';
+import { Stations } from './stations';
+import { Whereabouts } from './whereabouts';
+
+/** The state that screens share. What only one feature needs is in that feature's own store. */
+export function createAppModel(services: Services) {
+  const api = new Api(services);
+  const stations = new Stations();
+  const preferences = new Preferences(services.storage);
+  const whereabouts = new Whereabouts(services.location, stations);
+  return { services, api, clock: api.clock, stations, preferences, whereabouts };
+}
+
+export type AppModel = ReturnType<typeof createAppModel>;
+
+/** Starts what runs whenever the app is in the foreground, and returns the way to stop it. */
+export function wakeAppModel({ preferences, whereabouts }: AppModel): () => void {
+  if (preferences.isUnsaved) preferences.save();
+  const stops = [whereabouts.watch()];
+  return () => stops.forEach((stop) => stop());
+}
+
+export const AppModelContext = createContext<AppModel | null>(null);
+
+export function useAppModel(): AppModel {
+  const model = use(AppModelContext);
+  if (!model) throw new Error('Screens must be inside <AppModelProvider>.');
+  return model;
+}

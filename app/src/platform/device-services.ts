@@ -1,0 +1,15 @@
+import { deviceLocation } from './location/device-location';
+import type { Services } from './services';
+import { deviceStorage } from './storage/device-storage';
+
+/** The real services of the phone or browser. */
+export function deviceServices(apiUrl: string | undefined): Services {
+  if (!apiUrl) throw new Error("Set EXPO_PUBLIC_API_URL to the server's address, then bundle the app again.");
+  return {
+    apiUrl: apiUrl.trim().replace(/\/+$/, ''),
+    fetch: (url, init) => fetch(url, init),
+    clock: Date,
+    storage: deviceStorage,
+    location: deviceLocation,
+  };
+}

@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+import { AppFrame } from '../shell/AppFrame';
+
+export { CrashScreen as ErrorBoundary } from '../shell/CrashScreen';
+
+// A link straight to a service still has the tabs to go back to.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  return (
+    <AppFrame>
+      <Stack screenOptions={{ headerShown: false }} />
+    </AppFrame>
+  );
+}
