@@ -1,0 +1,35 @@
+import { StoredValue } from '@train-times/app/src/model/stored-value';
+import type { TextStorage } from '@train-times/app/src/platform/storage/types';
+import { makeAutoObservable } from 'mobx';
+import * as z from 'zod';
+
+const BESIDE_EAST_CROYDON = { name: 'East Croydon', lat: 51.3747, lon: -0.0921 };
+
+const schema = z.object({
+  /** Where the user stands. Null uses the device's own location and sensors. */
+  place: z.object({ name: z.string(), lat: z.number(), lon: z.number() }).nullable().default(BESIDE_EAST_CROYDON),
+  headingDeg: z.number().default(345),
+  isOffline: z.boolean().default(false),
+});
+
+type Settings = z.infer<typeof schema>;
+
+/** What the dev panel sets and the stand-ins obey. */
+export class DemoControls {
+  readonly settings: Settings;
+  private readonly stored: StoredValue<Settings>;
+
+  constructor(storage: TextStorage) {
+    this.stored = new StoredValue(storage, { name: 'demo', version: 1, schema });
+    this.settings = this.stored.read() ?? schema.parse({});
+    makeAutoObservable(this);
+  }
+
+  set(change: Partial<Settings>): void {
+    this.stored.write(Object.assign(this.settings, change));
+  }
+
+  turn(degrees: number): void {
+    this.set({ headingDeg: (((this.settings.headingDeg + degrees) % 360) + 360) % 360 });
+  }
+}

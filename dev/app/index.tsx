@@ -1,0 +1,26 @@
+import '@expo/metro-runtime';
+import { deviceServices } from '@train-times/app/src/platform/device-services';
+import type { Services } from '@train-times/app/src/platform/services';
+import { deviceStorage } from '@train-times/app/src/platform/storage/device-storage';
+import { Root } from '@train-times/app/src/Root';
+import { registerRootComponent } from 'expo';
+import { DemoControls } from './demo-controls';
+import { demoLocation } from './demo-location';
+import { DemoFrame } from './panel/DemoFrame';
+
+// Browser journeys share one bundle, and each leaves its own server's address in storage.
+const device = deviceServices(deviceStorage.read('api-url') ?? process.env.EXPO_PUBLIC_API_URL);
+const controls = new DemoControls(device.storage);
+
+const services: Services = {
+  ...device,
+  fetch: (url, init) =>
+    controls.settings.isOffline ? Promise.reject(new TypeError('Offline')) : device.fetch(url, init),
+  location: demoLocation(controls, device.location),
+};
+
+registerRootComponent(() => (
+  <DemoFrame controls={controls}>
+    <Root services={services} />
+  </DemoFrame>
+));

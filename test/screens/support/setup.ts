@@ -1,0 +1,13 @@
+// Toasts ask for this, and Reanimated's own mock lacks it.
+require('react-native-reanimated/mock').useReducedMotion = () => false;
+
+// Nothing has a size under Jest, and a list of no size draws no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(2000),
+    measureFirstChildLayout: box(2000),
+    measureItemLayout: box(70),
+  };
+});
