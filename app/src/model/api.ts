@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/query-core';
+import { GENERATED_AT_HEADER } from '@train-times/core/api/common';
 import { SECOND_MS } from '@train-times/core/time/instant';
 import type { Services } from '../platform/services';
 import { ServerClock } from './server-clock';
@@ -46,9 +47,11 @@ export class Api {
       const response = await fetch(apiUrl + path, { ...init, signal: abort.signal });
       if (!response.ok) throw new ApiFailure(response.status);
       const answer = (await response.json()) as Answer & object;
-      // Only feed answers are too short-lived to have sat in a cache for long.
-      if ('generatedAt' in answer) this.clock.learn(response.headers, clock.now() - askedAt);
-      return answer;
+      if (!('generatedAt' in answer)) return answer;
+      // Only feed answers set the clock: the others may have sat in a cache for hours.
+      this.clock.learn(response.headers, clock.now() - askedAt);
+      // An unchanged answer is not sent again, so its body keeps the time at which it was first sent.
+      return { ...answer, generatedAt: response.headers.get(GENERATED_AT_HEADER) ?? answer.generatedAt };
     } catch (error) {
       throw error instanceof ApiFailure ? error : new ApiFailure(null);
     } finally {

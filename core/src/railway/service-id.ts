@@ -13,10 +13,12 @@ export interface ServiceRef {
   /** The next and the last booked call, cancelled or not. They tell apart trains that leave in the same minute. */
   readonly nextCrs: string;
   readonly lastCrs: string;
+  /** From 2, for the later of services that are alike in all of that, such as two buses. */
+  readonly ordinal?: number;
 }
 
 const NO_CODE = 'ZZZ';
-const ID = /^([A-Z]{3})-(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)Z-([A-Z0-9]{2})-([A-Z]{3})-([A-Z]{3})$/;
+const ID = /^([A-Z]{3})-(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)Z-([A-Z0-9]{2})-([A-Z]{3})-([A-Z]{3})(?:-([2-9]|[1-9]\d))?$/;
 
 const codeOf = (crs: string | null | undefined) => (crs && /^[A-Z]{3}$/.test(crs) ? crs : NO_CODE);
 
@@ -38,15 +40,15 @@ export function serviceRefOf(run: Run, index: number): ServiceRef | null {
 /** For example `KGX-20270107T1000Z-GR-YRK-EDB`. */
 export function formatServiceId(ref: ServiceRef): string {
   const minute = new Date(ref.bookedAt).toISOString().slice(0, 16).replace(/[-:]/g, '');
-  return `${ref.crs}-${minute}Z-${ref.operatorCode}-${ref.nextCrs}-${ref.lastCrs}`;
+  return [ref.crs, `${minute}Z`, ref.operatorCode, ref.nextCrs, ref.lastCrs, ref.ordinal].filter(Boolean).join('-');
 }
 
 export function parseServiceId(id: string): ServiceRef | null {
   const match = ID.exec(id.trim().toUpperCase());
   if (!match) return null;
-  const [, crs = '', year, month, day, hour, minute, operatorCode = '', nextCrs = '', lastCrs = ''] = match;
+  const [, crs = '', year, month, day, hour, minute, operatorCode = '', nextCrs = '', lastCrs = '', ordinal] = match;
   const bookedAt = Date.UTC(Number(year), Number(month) - 1, Number(day), Number(hour), Number(minute));
-  const ref = { crs, bookedAt, operatorCode, nextCrs, lastCrs };
+  const ref = { crs, bookedAt, operatorCode, nextCrs, lastCrs, ordinal: ordinal ? Number(ordinal) : undefined };
   // Date.UTC rolls an impossible date over, and then the id no longer reads the same.
   return formatServiceId(ref) === match[0] ? ref : null;
 }
