@@ -4,6 +4,8 @@ import type { Services } from '@train-times/app/src/platform/services';
 import { deviceStorage } from '@train-times/app/src/platform/storage/device-storage';
 import { Root } from '@train-times/app/src/Root';
 import { registerRootComponent } from 'expo';
+import { demoAttitude } from './attitude/demo-attitude';
+import { demoCamera } from './camera/demo-camera';
 import { DemoControls } from './demo-controls';
 import { demoLocation } from './demo-location';
 import { DemoFrame } from './panel/DemoFrame';
@@ -17,6 +19,8 @@ const services: Services = {
   fetch: (url, init) =>
     controls.settings.isOffline ? Promise.reject(new TypeError('Offline')) : device.fetch(url, init),
   location: demoLocation(controls, device.location),
+  attitude: demoAttitude(controls, device.attitude),
+  camera: demoCamera(controls, device.camera),
 };
 
 registerRootComponent(() => (

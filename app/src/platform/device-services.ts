@@ -1,3 +1,5 @@
+import { deviceAttitude } from './attitude/device-attitude';
+import { deviceCamera } from './camera/device-camera';
 import { deviceLocation } from './location/device-location';
 import type { Services } from './services';
 import { deviceStorage } from './storage/device-storage';
@@ -11,5 +13,7 @@ export function deviceServices(apiUrl: string | undefined): Services {
     clock: Date,
     storage: deviceStorage,
     location: deviceLocation,
+    attitude: deviceAttitude,
+    camera: deviceCamera,
   };
 }

@@ -1,4 +1,6 @@
 import type { Clock } from '@train-times/core/time/instant';
+import type { AttitudeService } from './attitude/types';
+import type { CameraService } from './camera/types';
 import type { LocationService } from './location/types';
 import type { TextStorage } from './storage/types';
 
@@ -9,4 +11,6 @@ export interface Services {
   readonly clock: Clock;
   readonly storage: TextStorage;
   readonly location: LocationService;
+  readonly attitude: AttitudeService;
+  readonly camera: CameraService;
 }

@@ -1,6 +1,7 @@
 import { AppModelProvider } from '@train-times/app/src/model/AppModelProvider';
 import { act, renderRouter } from 'expo-router/testing-library';
 import { memoryStorage } from '../../support/memory-storage';
+import { fixedAttitude, fixedCamera } from './ar-devices';
 
 export const NOW = Date.parse('2027-01-12T10:05:00Z');
 export const BESIDE_EAST_CROYDON = { lat: 51.3747, lon: -0.0921 };
@@ -64,6 +65,8 @@ export async function launch({
     clock: { now: () => Date.now() },
     storage: memoryStorage({ ...accepted, ...stored }),
     location: fixedLocation(place, preferences !== null),
+    attitude: fixedAttitude(0),
+    camera: fixedCamera(),
     ...overrides,
   };
   jest.useFakeTimers({ now: NOW });

@@ -1,0 +1,7 @@
+import { lazy } from 'react';
+import type { CameraService } from './types';
+
+export const deviceCamera: CameraService = {
+  Preview: lazy(() => import('./BrowserPreview')),
+  openSettings: null,
+};
