@@ -1,0 +1,58 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { textStyles } from './Text';
+import { radius, space, TARGET_POINTS, usePalette } from './theme';
+
+interface Props {
+  /** Also the placeholder. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ label, ...input }: Props) {
+  const { well, ink, muted } = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.field, { backgroundColor: well, borderColor: isFocused ? ink : well }]}>
+      <Icon glyph={Search} colour="muted" />
+      <TextInput
+        {...input}
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={muted}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[textStyles.body, styles.input, { color: ink }]}
+      />
+      {input.value !== '' && (
+        <IconButton label="Clear search" glyph={X} colour="muted" onPress={() => input.onChangeText('')} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    marginHorizontal: space.l,
+    marginVertical: space.s,
+    paddingLeft: space.m,
+    borderRadius: radius.m,
+    borderWidth: 2,
+  },
+  // The field's border shows the focus, in place of a browser's ring round the text alone.
+  input: { flex: 1, minWidth: 0, minHeight: TARGET_POINTS, outlineStyle: 'solid', outlineWidth: 0 },
+});

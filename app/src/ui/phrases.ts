@@ -1,0 +1,7 @@
+type Phrase = string | false | null | undefined;
+
+/** The facts that are known, on one line: "Southern · 8 coaches". */
+export const dotted = (...phrases: Phrase[]): string => phrases.filter(Boolean).join(' · ');
+
+/** The facts that are known, as one sentence for a screen reader. */
+export const spoken = (...phrases: Phrase[]): string => phrases.filter(Boolean).join(', ');
