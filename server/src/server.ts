@@ -3,15 +3,22 @@ import type { Clock } from '@train-times/core/time/instant';
 import { stationTable } from '@train-times/data/stations';
 import type { Logger } from 'pino';
 import type { Database } from './database/connect.ts';
-import { healthOf, openFeeds } from './feeds/feeds.ts';
+import { FEED_OFF, healthOf, openFeeds } from './feeds/feeds.ts';
 import { createLiveBoards } from './feeds/live-boards/source.ts';
+import type { PushPortFeed } from './feeds/push-port/feed.ts';
+import { marketplacePushPort } from './feeds/push-port/marketplace.ts';
 import { AnswerCache } from './http/answer-cache.ts';
 import { createApi, type Api } from './http/api.ts';
 import { departuresRoute } from './http/routes/departures.ts';
 import { healthRoute } from './http/routes/health.ts';
 import { openApiRoute } from './http/routes/openapi.ts';
+import { positionsRoute } from './http/routes/positions.ts';
 import { serviceRoute } from './http/routes/service.ts';
 import { stationsRoute } from './http/routes/stations.ts';
+import { trainsRoute } from './http/routes/trains.ts';
+import { Railway } from './railway/stream/railway.ts';
+import { Replica } from './railway/stream/replica.ts';
+import { StreamSource } from './railway/stream/source.ts';
 import type { Settings } from './settings.ts';
 
 export interface ServerParts {
@@ -20,22 +27,30 @@ export interface ServerParts {
   /** Already migrated. Whoever opened it closes it. */
   readonly db: Database;
   readonly log: Logger;
+  /** By default, the one that the settings name. */
+  readonly pushPort?: PushPortFeed;
 }
 
 /** The whole server, ready to listen. */
-export async function createServer({ settings, clock, log }: ServerParts): Promise<Api> {
+export async function createServer({ settings, clock, log, pushPort }: ServerParts): Promise<Api> {
   const feeds = openFeeds(settings.feeds, clock, log);
+  const feed = pushPort ?? (settings.pushPort && marketplacePushPort(settings.pushPort, feeds.RAIL_SNAPSHOT, clock));
+  const replica = feed && new Replica({ feed, databaseUrl: settings.databaseUrl, clock, log });
+  const stream = replica && new StreamSource(replica, clock, () => Promise.resolve(null));
   const parts = {
     answers: new AnswerCache(clock),
     stations: new StationDirectory(stationTable),
-    rail: createLiveBoards(feeds, settings.railCallsPerMonth, clock),
+    rail: new Railway(createLiveBoards(feeds, settings.railCallsPerMonth, clock), stream),
   };
 
   const api = await createApi(settings, clock, log);
   departuresRoute(api, parts);
   serviceRoute(api, parts);
+  positionsRoute(api, parts, clock);
+  trainsRoute(api, parts);
   stationsRoute(api, parts);
-  healthRoute(api, () => healthOf(feeds));
+  healthRoute(api, () => ({ ...healthOf(feeds), PUSH_PORT: replica?.health() ?? FEED_OFF }));
   openApiRoute(api);
+  api.addHook('onClose', async () => replica?.close());
   return api;
 }

@@ -45,6 +45,7 @@ export const trainPosition = trainMarker
     uncertaintyMetres: z.number().describe('The train is within this distance four times in five.'),
     computedAt: isoInstant,
     operator: z.string(),
+    isLive: z.boolean().describe('False once the feed has lost sight of the train: no more reports will come.'),
     lastReport: z
       .object({ name: z.string(), event: z.enum(['arrived', 'departed', 'passed']), at: isoInstant })
       .nullable(),

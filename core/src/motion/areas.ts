@@ -1,11 +1,4 @@
-import type { Place } from '../geometry/place.ts';
-
-export interface Bounds {
-  readonly south: number;
-  readonly west: number;
-  readonly north: number;
-  readonly east: number;
-}
+import type { Bounds } from '../geometry/bounds.ts';
 
 /**
  * "All trains" is asked for by fixed tiles, the smallest about 110 km by 90 km. Everyone who looks at a region then
@@ -44,8 +37,4 @@ export function areasCovering(view: Bounds): string[] {
 
 export function boundsOfArea(area: string): Bounds | null {
   return AREAS.get(area) ?? null;
-}
-
-export function isWithin(bounds: Bounds, { lat, lon }: Place): boolean {
-  return overlap(bounds, { south: lat, west: lon, north: lat, east: lon });
 }

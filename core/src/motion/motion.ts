@@ -54,6 +54,12 @@ function between(series: readonly number[], i: number, share: number): number {
   return start + ((series[i + 1] ?? start) - start) * share;
 }
 
+/** Reads `ys` at a value of the rising `xs`, along straight lines, and held beyond the ends. */
+export function interpolate(xs: readonly number[], ys: readonly number[], x: number): number {
+  const i = intervalAt(xs, x);
+  return between(ys, i, shareOf(xs, i, x));
+}
+
 /** Fills in the place and bearing at a distance along a path. */
 export function placeAlong(path: Path, metres: number, into: Whereabouts): Whereabouts {
   'worklet';

@@ -17,6 +17,11 @@ export interface StationCalls {
   readonly listedUntil?: Instant;
 }
 
+export interface ServiceCall extends Call {
+  /** Until the service starts: the call at which an earlier one hands its train over. */
+  readonly formedBy?: Call;
+}
+
 /**
  * Where runs come from. Boards, details and positions are made from these answers, whichever feed gave them.
  * A source with nothing fresh or remembered throws `FeedUnavailable`; it never answers with an empty list instead.
@@ -27,5 +32,7 @@ export interface RailSource {
   /** Trains approaching, standing at and just gone from a station, with their earlier reports. */
   trainsAround(crs: string): Promise<Sourced<readonly Call[]>>;
   /** One whole service, or null if there is none such. */
-  service(ref: ServiceRef): Promise<Sourced<Call> | null>;
+  service(ref: ServiceRef): Promise<Sourced<ServiceCall> | null>;
+  /** Every passenger train now running, each seen from its first call. Null where the source cannot know them all. */
+  runningTrains(): Sourced<readonly Call[]> | null;
 }
