@@ -1,20 +1,23 @@
 import type { Instant } from '@train-times/core/time/instant';
 import { railOffsetMs } from '@train-times/core/time/rail-time';
-import { XMLBuilder } from 'fast-xml-parser';
+import { escapeUTF8 } from 'entities';
 
-/** A key that starts with `$` is an attribute, `#text` is text, an array repeats its element, and `undefined` is left out. */
-export type XmlElement = Record<string, unknown>;
+export const XML_DECLARATION = '<?xml version="1.0" encoding="utf-8"?>';
 
-const builder = new XMLBuilder({
-  ignoreAttributes: false,
-  attributeNamePrefix: '$',
-  suppressEmptyNode: true,
-  suppressBooleanAttributes: false,
-});
+export type Attributes = Record<string, string | number | boolean | null | undefined>;
 
-export function xmlDocument(root: XmlElement): string {
-  return `<?xml version="1.0" encoding="utf-8"?>${builder.build(root)}`;
+/** One XML element round content that is XML already. Attributes that are false or absent are left out, as Darwin does. */
+export function element(name: string, attributes: Attributes, ...content: string[]): string {
+  let tag = name;
+  for (const key in attributes) {
+    const value = attributes[key];
+    if (value != null && value !== false) tag += ` ${key}="${escapeUTF8(String(value))}"`;
+  }
+  return content.length > 0 ? `<${tag}>${content.join('')}</${name}>` : `<${tag}/>`;
 }
+
+export const textElement = (name: string, text: string | number, attributes: Attributes = {}) =>
+  element(name, attributes, escapeUTF8(String(text)));
 
 /** As Darwin writes an instant: British time to seven decimal places, with its offset. */
 export function darwinTimestamp(instant: Instant): string {

@@ -1,6 +1,5 @@
 import { chance } from './chance.ts';
 import { OPERATORS, STOCK, type Stock } from './fleet.ts';
-import type { Service } from './model.ts';
 import type { Progress } from './progress.ts';
 import { metresFromLondon } from './running-times.ts';
 
@@ -12,17 +11,13 @@ export interface Coach {
 
 const UNIT_TOILETS = ['None', 'Accessible', 'Standard', 'None'] as const;
 
-/** The length that a train's operator publishes. Zero is Darwin's word for unknown. */
-export function lengthAt({ pattern, stops }: Service, index: number): number {
-  return OPERATORS[pattern.operator].supplies === 'nothing' ? 0 : stops[index]!.carriages;
-}
-
 /** Front first. Empty unless the operator publishes them. */
-export function coachesAt({ pattern, stops }: Service, index: number): Coach[] {
+export function coachesAt({ train, stops }: Progress, index: number): Coach[] {
+  const { pattern } = train.service;
   const { supplies } = OPERATORS[pattern.operator];
   if (supplies !== 'coaches' && supplies !== 'loading') return [];
   const stock: Stock = STOCK[pattern.stock];
-  return Array.from({ length: stops[index]!.carriages }, (_, i) => ({
+  return Array.from({ length: stops[index]!.length }, (_, i) => ({
     number: String(i + 1),
     coachClass: stock.seating === 'B' && i % UNIT_TOILETS.length === 0 ? 'Mixed' : 'Standard',
     toilet: UNIT_TOILETS[i % UNIT_TOILETS.length]!,

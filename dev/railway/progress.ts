@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS, type Instant } from '@train-times/core/time/instant';
 import { chance } from './chance.ts';
+import { OPERATORS } from './fleet.ts';
 import { mishapOf } from './mishaps.ts';
 import type { Mishap, Stop, Train } from './model.ts';
 import { platformChoices } from './platforms.ts';
@@ -31,6 +32,8 @@ export interface StopProgress {
   readonly arrival: Report | null;
   readonly departure: Report | null;
   readonly platform: string | null;
+  /** Carriages, if the operator has said. Zero is Darwin's word for unknown. */
+  readonly length: number;
   readonly isCancelled: boolean;
 }
 
@@ -109,7 +112,9 @@ function cancelledFrom(mishap: Mishap | null, mishapIndex: number): number {
 export function progressOf(train: Train, now: Instant): Progress {
   const { service } = train;
   const untilStartMs = startOf(train) - now;
-  const mishap = untilStartMs <= EARLIEST_NEWS_MS ? mishapOf(train) : null;
+  const hasNews = untilStartMs <= EARLIEST_NEWS_MS;
+  const isLengthKnown = hasNews && OPERATORS[service.pattern.operator].supplies !== 'nothing';
+  const mishap = hasNews ? mishapOf(train) : null;
   const mishapIndex = mishap && 'at' in mishap ? indexOfCall(service, mishap.at) : -1;
   const firstCancelled = cancelledFrom(mishap, mishapIndex);
   const isLateStartKnown = mishap?.kind === 'startsLate' && untilStartMs <= LATE_START_NOTICE_MS;
@@ -127,7 +132,8 @@ export function progressOf(train: Train, now: Instant): Progress {
     const isMoved =
       mishap?.kind === 'changesPlatform' && index === mishapIndex && now >= departure!.booked - PLATFORM_NOTICE_MS;
     const moved = isMoved ? platformChoices(service, index).find((choice) => choice !== stop.platform) : null;
-    return { stop, arrival, departure, platform: moved ?? stop.platform, isCancelled: index >= firstCancelled };
+    const length = isLengthKnown && stop.isCall ? stop.carriages : 0;
+    return { stop, arrival, departure, length, platform: moved ?? stop.platform, isCancelled: index >= firstCancelled };
   });
 
   const cause = mishap && 'cause' in mishap ? mishap.cause : null;

@@ -12,19 +12,20 @@ export const metresFromLondon = (place: Place) => distanceMetres(place, CHARING_
 export const publicArrival = (working: number) => Math.ceil(working / MINUTE_MS) * MINUTE_MS;
 export const wholeMinute = (time: number) => Math.floor(time / MINUTE_MS) * MINUTE_MS;
 
+const toHalfMinute = (time: number) => Math.round(time / HALF_MINUTE_MS) * HALF_MINUTE_MS;
+
 /** No train holds its top speed throughout, and the approaches to London are slowest. */
 function shareOfTopSpeed(place: Place): number {
   const metres = metresFromLondon(place);
   if (metres < 6000) return 0.36;
-  return metres < 18_000 ? 0.58 : 0.82;
+  return metres < 18_000 ? 0.55 : 0.82;
 }
 
 function runningMs(from: Waypoint, to: Waypoint, topMph: number): number {
   const mph = (topMph * (shareOfTopSpeed(from.location) + shareOfTopSpeed(to.location))) / 2;
   const startOrStopMs = (15 + mph * 0.4) * SECOND_MS;
   const cruiseMs = ((to.metres - from.metres) / METRES_PER_MILE / mph) * HOUR_MS;
-  const exactMs = cruiseMs + startOrStopMs * (Number(from.isCall) + Number(to.isCall));
-  return Math.max(1, Math.round(exactMs / HALF_MINUTE_MS)) * HALF_MINUTE_MS;
+  return Math.max(HALF_MINUTE_MS, cruiseMs + startOrStopMs * (Number(from.isCall) + Number(to.isCall)));
 }
 
 /** Times a route from a start at zero. A call where the train changes length takes longer. */
@@ -37,14 +38,14 @@ export function timeRoute(route: readonly Waypoint[], topMph: number, carriagesA
     let arrivalMs = null;
     if (i > 0) clockMs += runningMs(route[i - 1]!, waypoint, topMph);
     if (i > 0 && isCall) {
-      arrivalMs = clockMs;
+      arrivalMs = toHalfMinute(clockMs);
       clockMs += carriages === carriagesAt(i - 1) ? usualDwellMs : COUPLING_MS;
     }
     return {
       location,
       isCall,
       arrivalMs,
-      departureMs: i < route.length - 1 ? clockMs : null,
+      departureMs: i < route.length - 1 ? toHalfMinute(clockMs) : null,
       carriages,
       platform: null,
     };

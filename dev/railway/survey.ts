@@ -11,7 +11,7 @@ const ALL_STATIONS = '..';
 const FURTHEST_FROM_TRACK_METRES = 300;
 /** A line belongs to a location if it is no more than this further off than the closest line. */
 const SITE_WIDTH_METRES = { station: 45, junction: 10 };
-const PASSING_POINT_SPACING_METRES = 900;
+const PASSING_POINT_SPACING_METRES = 1200;
 
 export const STATIONS: ReadonlyMap<string, Location> = new Map(
   stationTable.stations
@@ -22,7 +22,7 @@ export const STATIONS: ReadonlyMap<string, Location> = new Map(
 function junctions(): Location[] {
   return allTiplocs().flatMap((tiploc) => {
     const name = timingPointName(tiploc);
-    return name?.endsWith(' Junction') ? { ...timingPointPlace(tiploc)!, tiploc, crs: null, name } : [];
+    return name && / (Junction|Jn)$/.test(name) ? { ...timingPointPlace(tiploc)!, tiploc, crs: null, name } : [];
   });
 }
 

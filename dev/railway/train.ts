@@ -24,7 +24,7 @@ export const isFreight = (pattern: Pattern) => pattern.stock === 'freight';
 export const carriesPassengers = (pattern: Pattern) => !isFreight(pattern) && !pattern.isEmptyStock;
 
 /** An express passes more stations than it calls at. */
-export function isExpress({ stops }: Service): boolean {
+function isExpress({ stops }: Service): boolean {
   return stops.filter(({ isCall }) => isCall).length * 2 < stops.length;
 }
 
@@ -40,6 +40,16 @@ export function viaOf(service: Service, index: number) {
   const candidates = VIAS[service.stops.at(-1)!.location.crs!] ?? [];
   const found = candidates.map((crs) => indexOfCall(service, crs, index)).find((at) => at >= 0);
   return found === undefined ? null : service.stops[found]!.location;
+}
+
+/** How the planning systems know a service. */
+export function planningCodesOf(service: Service): { uid: string; status: string; category: string } {
+  const { pattern } = service;
+  const uid = `D${10_000 + service.index}`;
+  if (isBus(pattern)) return { uid, status: '5', category: 'BR' };
+  if (isFreight(pattern)) return { uid, status: 'F', category: 'J3' };
+  if (pattern.isEmptyStock) return { uid, status: 'P', category: 'EE' };
+  return { uid, status: 'P', category: isExpress(service) ? 'XX' : 'OO' };
 }
 
 function classOf(service: Service): number {

@@ -1,6 +1,6 @@
 import type { Instant } from '@train-times/core/time/instant';
 import { railClock } from '@train-times/core/time/rail-time';
-import { coachesAt, lengthAt, loadingAt } from '../../railway/coaches.ts';
+import { coachesAt, loadingAt } from '../../railway/coaches.ts';
 import { progressOf, type Progress, type Report } from '../../railway/progress.ts';
 import { cancelReason } from '../../railway/reasons.ts';
 import { isBus, meetingsOf } from '../../railway/train.ts';
@@ -58,7 +58,7 @@ export function isDepartureCancelled({ progress, index }: Visit): boolean {
 
 export function formationOf({ progress, index }: Visit) {
   const loading = loadingAt(progress, index);
-  const coaches = coachesAt(progress.train.service, index).map(({ number, coachClass, toilet }, i) => ({
+  const coaches = coachesAt(progress, index).map(({ number, coachClass, toilet }, i) => ({
     coachClass,
     toilet: { status: toilet === 'None' ? 'Unknown' : 'InService', Value: toilet },
     loading: loading?.[i],
@@ -79,7 +79,7 @@ function callingPoint(visit: Visit, shown: 'arrival' | 'departure') {
     et: estimate,
     at: actual,
     isCancelled: call.isCancelled,
-    length: lengthAt(visit.progress.train.service, visit.index),
+    length: call.length,
     detachFront: false,
     formation: formationOf(visit),
     cancelReason: call.isCancelled ? cancelReason(visit.progress.cancelCause!) : undefined,

@@ -1,6 +1,5 @@
 import type { Instant } from '@train-times/core/time/instant';
 import { railClock } from '@train-times/core/time/rail-time';
-import { lengthAt } from '../../railway/coaches.ts';
 import { OPERATORS } from '../../railway/fleet.ts';
 import { cancelReason, delayReason } from '../../railway/reasons.ts';
 import { viaOf } from '../../railway/train.ts';
@@ -32,7 +31,7 @@ function particularsOf(visit: Visit) {
     operatorCode: operator,
     isCancelled: isDepartureCancelled(visit),
     serviceType: serviceTypeOf(visit),
-    length: lengthAt(train.service, visit.index),
+    length: stopOf(visit).length,
     detachFront: false,
     isReverseFormation: false,
     cancelReason: cancelCause ? cancelReason(cancelCause) : undefined,

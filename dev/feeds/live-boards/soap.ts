@@ -1,7 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 import * as z from 'zod';
 import type { StandIn, StandInParts } from '../stand-in.ts';
-import { xmlDocument, type XmlElement } from '../wire.ts';
+import { element, textElement, XML_DECLARATION } from '../wire.ts';
 import { BadRequest, getBoard, getServiceDetails } from './operations.ts';
 
 const MOST_DETAILED_ROWS = 10;
@@ -30,32 +30,31 @@ const envelope = z.object({
   }),
 });
 
-/** Rewrites part of the JSON form. SOAP leaves out what is false, and a length that is unknown. */
-function elementOf(name: string, value: unknown): unknown {
-  const itemName = ITEM_NAMES[name];
-  if (itemName) return { [`lt8:${itemName}`]: elementOf(itemName, value) };
-  if (Array.isArray(value)) return value.map((item) => elementOf(name, item));
-  if (typeof value !== 'object' || value === null) return value;
+/** SOAP leaves out what is false, and a length that is unknown. */
+const isLeftOut = (field: string, value: unknown) =>
+  value === undefined || value === false || field === 'loadingSpecified' || (field === 'length' && value === 0);
 
-  const element: XmlElement = {};
-  for (const [field, content] of Object.entries(value)) {
-    if (
-      content === undefined ||
-      content === false ||
-      field === 'loadingSpecified' ||
-      (field === 'length' && content === 0)
-    )
-      continue;
-    if (field === 'Value') element['#text'] = content;
-    else element[field === ATTRIBUTES[name] ? `$${field}` : `lt8:${field}`] = elementOf(field, content);
-  }
-  return element;
+/** Rewrites one field of the JSON form. */
+function toXml(field: string, value: unknown): string {
+  if (isLeftOut(field, value)) return '';
+  const itemName = ITEM_NAMES[field];
+  if (itemName) return element(`lt8:${field}`, {}, toXml(itemName, value));
+  if (Array.isArray(value)) return value.map((item) => toXml(field, item)).join('');
+  if (typeof value !== 'object') return textElement(`lt8:${field}`, value as string);
+
+  const attribute = ATTRIBUTES[field] ?? '';
+  const { Value: text, [attribute]: attributeValue, ...children } = value as Record<string, string | undefined>;
+  const attributes = { [attribute]: attributeValue };
+  return text ? textElement(`lt8:${field}`, text, attributes) : element(`lt8:${field}`, attributes, fieldsOf(children));
 }
 
-function resultOf(parts: StandInParts, operation: string, request: Record<string, string>): XmlElement {
-  const result = (name: string, value: object) => ({
-    [name]: { '$xmlns:lt8': `${NAMESPACE}types`, ...(elementOf(name, value) as XmlElement) },
-  });
+const fieldsOf = (value: object) =>
+  Object.entries(value)
+    .map(([field, content]) => toXml(field, content))
+    .join('');
+
+function resultOf(parts: StandInParts, operation: string, request: Record<string, string>): string {
+  const result = (name: string, value: object) => element(name, { 'xmlns:lt8': `${NAMESPACE}types` }, fieldsOf(value));
   switch (operation) {
     case 'GetDepartureBoard':
       return result('GetStationBoardResult', getBoard(parts, request, null));
@@ -68,10 +67,15 @@ function resultOf(parts: StandInParts, operation: string, request: Record<string
   }
 }
 
-const soapDocument = (body: XmlElement) =>
-  xmlDocument({ 'soap:Envelope': { '$xmlns:soap': 'http://schemas.xmlsoap.org/soap/envelope/', 'soap:Body': body } });
-const soapFault = (faultcode: string, faultstring: string) =>
-  soapDocument({ 'soap:Fault': { faultcode, faultstring, detail: '' } });
+const soapDocument = (body: string) =>
+  XML_DECLARATION +
+  element(
+    'soap:Envelope',
+    { 'xmlns:soap': 'http://schemas.xmlsoap.org/soap/envelope/' },
+    element('soap:Body', {}, body),
+  );
+const soapFault = (code: string, text: string) =>
+  soapDocument(element('soap:Fault', {}, textElement('faultcode', code), textElement('faultstring', text)));
 
 export const soapEndpoint: StandIn = (routes, parts) => {
   routes.addContentTypeParser('text/xml', { parseAs: 'string' }, (_request, body, done) => done(null, body));
@@ -85,7 +89,7 @@ export const soapEndpoint: StandIn = (routes, parts) => {
     }
     const operation = call[0].replace(/Request$/, '');
     try {
-      return soapDocument({ [`${operation}Response`]: { $xmlns: NAMESPACE, ...resultOf(parts, operation, call[1]) } });
+      return soapDocument(element(`${operation}Response`, { xmlns: NAMESPACE }, resultOf(parts, operation, call[1])));
     } catch (error) {
       if (!(error instanceof BadRequest)) throw error;
       return reply.code(500).send(soapFault('soap:Server', 'Unexpected server error'));
