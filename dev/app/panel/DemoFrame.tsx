@@ -5,11 +5,12 @@ import { Touchable } from '@train-times/app/src/ui/Touchable';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactNode } from 'react';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import type { DemoControls } from '../demo-controls';
-import { DemoPanel } from './DemoPanel';
+
+const DemoPanel = lazy(() => import('./DemoPanel'));
 
 interface Props {
   controls: DemoControls;
@@ -36,7 +37,7 @@ export const DemoFrame = observer(function DemoFrame({ controls, children }: Pro
           </Text>
           <Icon glyph={isOpen ? ChevronUp : ChevronDown} colour="muted" size={14} />
         </Touchable>
-        {isOpen && <DemoPanel controls={controls} />}
+        <Suspense>{isOpen && <DemoPanel controls={controls} />}</Suspense>
       </SafeAreaView>
       <View style={styles.app}>{children}</View>
     </SafeAreaProvider>

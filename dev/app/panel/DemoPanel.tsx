@@ -8,14 +8,16 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import type { DemoControls } from '../demo-controls';
+import { PlacePicker } from './PlacePicker';
 
 const TURN_DEG = 15;
 
-export const DemoPanel = observer(function DemoPanel({ controls }: { controls: DemoControls }) {
+export default observer(function DemoPanel({ controls }: { controls: DemoControls }) {
   const { ground, hairline } = usePalette();
   const { headingDeg, isOffline } = controls.settings;
   return (
     <View style={[styles.panel, { backgroundColor: ground, borderColor: hairline }]}>
+      <PlacePicker controls={controls} />
       <View style={styles.row}>
         <IconButton label="Turn left" glyph={RotateCcw} onPress={() => controls.turn(-TURN_DEG)} />
         <Text variant="label">Heading {Math.round(headingDeg) % 360}°</Text>
