@@ -8,7 +8,7 @@ import { Whereabouts } from './whereabouts';
 /** The state that screens share. What only one feature needs is in that feature's own store. */
 export function createAppModel(services: Services) {
   const api = new Api(services);
-  const stations = new Stations();
+  const stations = new Stations(api, services.storage);
   const preferences = new Preferences(services.storage);
   const whereabouts = new Whereabouts(services.location, stations);
   return { services, api, clock: api.clock, stations, preferences, whereabouts };
@@ -17,9 +17,9 @@ export function createAppModel(services: Services) {
 export type AppModel = ReturnType<typeof createAppModel>;
 
 /** Starts what runs whenever the app is in the foreground, and returns the way to stop it. */
-export function wakeAppModel({ preferences, whereabouts }: AppModel): () => void {
+export function wakeAppModel({ preferences, stations, whereabouts }: AppModel): () => void {
   if (preferences.isUnsaved) preferences.save();
-  const stops = [whereabouts.watch()];
+  const stops = [whereabouts.watch(), stations.watch()];
   return () => stops.forEach((stop) => stop());
 }
 

@@ -17,7 +17,8 @@ export interface ServiceRef {
   readonly ordinal?: number;
 }
 
-const NO_CODE = 'ZZZ';
+/** Stands in for the code of a place that has none. */
+export const NO_CODE = 'ZZZ';
 const ID = /^([A-Z]{3})-(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)Z-([A-Z0-9]{2})-([A-Z]{3})-([A-Z]{3})(?:-([2-9]|[1-9]\d))?$/;
 
 const codeOf = (crs: string | null | undefined) => (crs && /^[A-Z]{3}$/.test(crs) ? crs : NO_CODE);
