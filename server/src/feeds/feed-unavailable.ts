@@ -19,3 +19,9 @@ export function nullIfUnavailable(error: unknown): null {
   if (error instanceof FeedUnavailable) return null;
   throw error;
 }
+
+/** For `catch`: null where the feed knows no such thing, while its failures stay errors. */
+export function nullIfUnknown(error: unknown): null {
+  if (error instanceof FeedUnavailable && error.isUnknownToFeed) return null;
+  throw error;
+}

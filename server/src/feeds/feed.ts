@@ -17,6 +17,8 @@ export interface FeedRequest {
   readonly headers?: Readonly<Record<string, string>>;
   /** Makes the request a POST. */
   readonly body?: string;
+  /** A status that a healthy feed may give to this request, and that so says nothing of its state. */
+  readonly ordinaryStatus?: number;
 }
 
 async function readText(response: Response): Promise<string> {
@@ -65,7 +67,8 @@ export class Feed {
     } catch (error) {
       const failure = explain(error, "the feed's answer could not be read");
       // Until the feed has answered once, "not found" is more likely a wrong URL.
-      if (!failure.isUnknownToFeed || this.answeredAt === null) this.note(failure.message);
+      const isUnknown = failure.isUnknownToFeed && this.answeredAt !== null;
+      if (!isUnknown && failure.status !== request.ordinaryStatus) this.note(failure.message);
       throw failure;
     }
   }

@@ -1,30 +1,50 @@
 import type { FeedAnswer } from '@train-times/core/api/common';
 import type { Departure, DeparturesAnswer, Journey } from '@train-times/core/api/departures';
 import { minutesBetween, minutesLate } from '@train-times/core/railway/lateness';
-import type { Call } from '@train-times/core/railway/run';
+import type { Call, Timing, TimingPoint } from '@train-times/core/railway/run';
+import {
+  expectedText,
+  knownAt,
+  leaving,
+  likelyAt,
+  plannedAt,
+  pointOf,
+  reaching,
+  scheduledText,
+} from '@train-times/core/railway/timings';
 import { toIso, type Instant } from '@train-times/core/time/instant';
 import { FeedUnavailable } from '../feeds/feed-unavailable.ts';
 import { abandonedDestination, isCancelledFrom, reasonFor } from './disruption.ts';
 import { firstToArrive, journeyTo } from './journey.ts';
 import type { StationCalls } from './source.ts';
-import { expectedText, knownAt, leaving, likelyAt, plannedAt, pointOf, scheduledText } from './timings.ts';
 
 export const destinationNameOf = ({ destinations }: Call): string => destinations.map(({ name }) => name).join(' & ');
 
-function departureOf(call: Call, journey: Journey | null, now: Instant): Departure {
-  const { run, destinations } = call;
-  const point = pointOf(call);
-  const isCancelled = isCancelledFrom(call);
-  const timing = leaving(point);
+/** Where the train now starts, or where it was to if it is cancelled all the way here. */
+export function originOf({ run, index }: Call): TimingPoint {
+  const calls = run.points.slice(0, index + 1).filter(({ kind }) => kind === 'call');
+  return calls.find(({ isCancelled }) => !isCancelled) ?? calls[0]!;
+}
+
+function timesOf(timing: Timing, isCancelled: boolean, now: Instant) {
   return {
-    serviceId: call.serviceId,
-    stationId: point.crs ?? '',
     scheduled: scheduledText(timing),
     expected: expectedText(timing, isCancelled),
     scheduledAt: toIso(plannedAt(timing)),
     expectedAt: isCancelled ? null : toIso(knownAt(timing)),
     lateMinutes: isCancelled ? null : minutesLate(timing),
     minutesAway: isCancelled || timing.isDelayUnknown ? null : Math.max(0, minutesBetween(now, likelyAt(timing))),
+    isCancelled,
+  };
+}
+
+function departureOf(call: Call, journey: Journey | null, now: Instant): Departure {
+  const { run, destinations } = call;
+  const point = pointOf(call);
+  return {
+    serviceId: call.serviceId,
+    stationId: point.crs ?? '',
+    ...timesOf(leaving(point), isCancelledFrom(call), now),
     platform: point.platform,
     formerPlatform: point.formerPlatform,
     destinationId: destinations[0]?.id ?? '',
@@ -34,7 +54,6 @@ function departureOf(call: Call, journey: Journey | null, now: Instant): Departu
     operator: run.operatorName,
     vehicle: run.vehicle,
     carriages: point.carriages ?? run.formation?.carriages ?? null,
-    isCancelled,
     reason: reasonFor(call),
     journey,
   };
@@ -48,12 +67,30 @@ function departuresTo(calls: readonly Call[], crs: string, now: Instant): Depart
   );
 }
 
+function arrivalOf(call: Call, now: Instant): Departure {
+  const point = pointOf(call);
+  // A train that now starts here still calls here, but its arrival is cancelled all the same.
+  const origin = originOf(call);
+  const isCancelled = point.isCancelled || (origin === point && call.run.points[0]!.isCancelled);
+  const start = isCancelled ? call.run.points.find(({ kind }) => kind === 'call')! : origin;
+  return {
+    ...departureOf(call, null, now),
+    ...timesOf(reaching(point), isCancelled, now),
+    originName: start.name,
+    reason: isCancelled ? call.run.cancelReason : reasonFor(call),
+  };
+}
+
+export function arrivalsOf({ calls, messages }: StationCalls, now: Instant): ReturnType<typeof boardOf> {
+  return { departures: calls.map((call) => arrivalOf(call, now)), messages: [...messages] };
+}
+
 /** A station's board: every departure, or those that were booked to call at `toCrs`. */
 export function boardOf(
   { calls, messages, listedUntil }: StationCalls,
   toCrs: string | null,
   now: Instant,
-): Omit<DeparturesAnswer, keyof FeedAnswer> {
+): Omit<DeparturesAnswer, keyof FeedAnswer | 'boards'> {
   const departures = toCrs ? departuresTo(calls, toCrs, now) : calls.map((call) => departureOf(call, null, now));
   const board = { departures, messages: [...messages] };
   if (listedUntil === undefined) return board;

@@ -1,8 +1,8 @@
 import type { Journey } from '@train-times/core/api/departures';
 import { minutesBetween } from '@train-times/core/railway/lateness';
 import type { Call, Portion, TimingPoint } from '@train-times/core/railway/run';
+import { leaving, likelyAt, plannedAt, pointOf, reaching } from '@train-times/core/railway/timings';
 import { toIso } from '@train-times/core/time/instant';
-import { leaving, likelyAt, plannedAt, pointOf, reaching } from './timings.ts';
 
 /** One way in which a train reaches a station: itself, or by a portion that leaves it. */
 interface Way {

@@ -1,14 +1,16 @@
 import type { FeedAnswer } from '@train-times/core/api/common';
 import type { CallingPoint, ServiceDetail } from '@train-times/core/api/service';
 import { minutesLate } from '@train-times/core/railway/lateness';
-import type { Call, Timing, TimingPoint } from '@train-times/core/railway/run';
+import type { Timing, TimingPoint } from '@train-times/core/railway/run';
+import { expectedText, isReported, leaving, reaching, scheduledText } from '@train-times/core/railway/timings';
 import type { StationDirectory } from '@train-times/core/stations/station-directory';
 import { toIso, type Instant } from '@train-times/core/time/instant';
 import { railClock } from '@train-times/core/time/rail-time';
 import { timingPointPlace } from '@train-times/data/timing-points';
 import { isCancelledFrom, reasonFor } from './disruption.ts';
 import { progressOf } from './progress.ts';
-import { expectedText, isReported, leaving, reaching, scheduledText } from './timings.ts';
+import type { ServiceCall } from './source.ts';
+import { formedByOf } from './train-summary.ts';
 
 /**
  * A passenger wants departures up to their own station and arrivals after it. The other time is shown where only it is
@@ -50,7 +52,7 @@ function callingPointsOf(points: readonly TimingPoint[], boardIndex: number, sta
 }
 
 export function serviceDetailOf(
-  call: Call,
+  call: ServiceCall,
   stations: StationDirectory,
   now: Instant,
 ): Omit<ServiceDetail, keyof FeedAnswer> {
@@ -84,6 +86,7 @@ export function serviceDetailOf(
     reason: reasonFor(call),
     isLive: run.isLive,
     formation: run.formation,
+    formedBy: call.formedBy ? formedByOf(call.formedBy, now) : null,
     routeShape: null,
   };
 }

@@ -5,7 +5,8 @@ const schema = { summary: "Whether the server is serving, and each feed's state"
 
 export function healthRoute(api: Api, feeds: () => Record<string, FeedHealth>): void {
   // A load balancer must not take a busy server for a dead one.
-  api.get('/health', { schema, config: { rateLimit: false } }, (_request, reply) =>
-    reply.header('cache-control', 'no-store').send({ status: 'ok', feeds: feeds() }),
-  );
+  api.get('/health', { schema, config: { rateLimit: false } }, (_request, reply) => {
+    void reply.header('cache-control', 'no-store');
+    return { status: 'ok' as const, feeds: feeds() };
+  });
 }
