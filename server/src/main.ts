@@ -37,7 +37,7 @@ await sql`select 1`.execute(db).catch((error: unknown) => {
 });
 await migrate(db);
 
-const feedsOff = FEED_NAMES.filter((name) => !settings.feeds[name]);
+const feedsOff = [...FEED_NAMES.filter((name) => !settings.feeds[name]), ...(settings.pushPort ? [] : ['PUSH_PORT'])];
 if (feedsOff.length > 0) log.warn(`These feeds have no key and are off: ${feedsOff.join(', ')}`);
 
 const server = await createServer({ settings, clock: Date, db, log });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { PushPortSettings } from './feeds/push-port/marketplace.ts';
 
 const MARKETPLACE = 'https://api1.raildata.org.uk';
 
@@ -9,8 +10,12 @@ const FEED_URLS = {
   RAIL_SOAP: 'https://lite.realtime.nationalrail.co.uk/OpenLDBWS/ldb12.asmx',
   RAIL_INCIDENTS: `${MARKETPLACE}/1010-knowlegebase-incidents-xml-feed1_0/incidents.xml`,
   RAIL_STATUS: `${MARKETPLACE}/1010-knowlegebase-national-service-indicator-xml-feed2_0/4.0/serviceindicators.xml`,
+  RAIL_SNAPSHOT: `${MARKETPLACE}/1010-darwin-real-time-train-information-snapshots1_0/download/snapshot`,
   TFL: 'https://api.tfl.gov.uk',
 };
+
+const PUSH_PORT_URL = 'kafkas://pkc-z3p1v0.europe-west2.gcp.confluent.cloud:9092';
+const PUSH_PORT_TOPIC = 'prod-1010-Darwin-Train-Information-Push-Port-IIII2_0-XML';
 
 export type FeedName = keyof typeof FEED_URLS;
 export const FEED_NAMES = Object.keys(FEED_URLS) as FeedName[];
@@ -30,6 +35,10 @@ const wholeNumber = (least: number, most = 1e12) =>
 
 const feedKey = z.string('must be printable ASCII with no spaces').regex(/^[!-~]+$/);
 const feedUrl = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
+const brokerUrl = z
+  .string()
+  .transform((address) => (address.includes('://') ? address : `kafkas://${address}`))
+  .refine((url) => /^kafkas?:\/\/[\w.-]+:\d+$/.test(url), 'must be a broker, such as kafkas://host:9092');
 const databaseUrl = z
   .string("must be PostgreSQL's address, such as postgres://user@host/train_times")
   .regex(/^postgres(ql)?:\/\//);
@@ -56,6 +65,20 @@ export function readSettings(env: Readonly<Record<string, string | undefined>>) 
     return key ? { key, url } : null;
   }
 
+  function readPushPort(): PushPortSettings | null {
+    const key = read('PUSH_PORT_KEY', feedKey.optional());
+    if (!key) return null;
+    const needed = z.string('must be set, since PUSH_PORT_KEY is');
+    return {
+      key,
+      secret: read('PUSH_PORT_SECRET', needed),
+      group: read('PUSH_PORT_GROUP', needed),
+      timetableFolder: read('TIMETABLE_FOLDER', needed),
+      url: read('PUSH_PORT_URL', brokerUrl.default(PUSH_PORT_URL)),
+      topic: read('PUSH_PORT_TOPIC', z.string().default(PUSH_PORT_TOPIC)),
+    };
+  }
+
   const feeds = Object.fromEntries(FEED_NAMES.map((name) => [name, readFeed(name)]));
   return {
     port: read('PORT', wholeNumber(0, 65_535).default(3000)),
@@ -67,5 +90,6 @@ export function readSettings(env: Readonly<Record<string, string | undefined>>) 
     railCallsPerMonth: read('RAIL_CALLS_PER_MONTH', wholeNumber(1).default(5_000_000)),
     /** Null for a feed that is off. */
     feeds: feeds as Record<FeedName, FeedSettings | null>,
+    pushPort: readPushPort(),
   };
 }

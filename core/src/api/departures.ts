@@ -3,6 +3,11 @@ import { feedAnswer, isoInstant, richText } from './common.ts';
 
 export const vehicle = z.enum(['train', 'bus', 'ferry']);
 
+export const boardKind = z
+  .enum(['departures', 'arrivals', 'later'])
+  .describe('"later" is every departure through to the last train of the night.');
+export type BoardKind = z.infer<typeof boardKind>;
+
 export const destination = z.object({
   id: z.string(),
   name: z.string(),
@@ -35,6 +40,7 @@ export const departure = z
     minutesAway: z.number().nullable(),
     platform: z.string().nullable(),
     formerPlatform: z.string().nullable().describe('The platform shown before this one, if it has changed.'),
+    originName: z.string().optional().describe('Only on an arrivals board, whose times are those of arrival.'),
     destinationId: z.string(),
     destinationName: z.string().describe('Every destination, joined by "&".'),
     destinations: z.array(destination),
@@ -51,6 +57,7 @@ export type Departure = z.infer<typeof departure>;
 
 export const departuresAnswer = feedAnswer.extend({
   departures: z.array(departure),
+  boards: z.array(boardKind).describe('The boards on offer at present.'),
   messages: z.array(richText).describe("The station's notices."),
   listedUntil: isoInstant.optional().describe('Only on a stale board whose later trains could not be fetched.'),
 });

@@ -7,6 +7,14 @@ const feedHealth = z
       .describe('"off" has no key; "waiting" has yet to be heard from.'),
     ageSeconds: z.number().nullable().describe('Since its last good answer.'),
     problem: z.string().nullable(),
+    ingest: z
+      .object({
+        isHere: z.boolean().describe('This is the server that reads the stream.'),
+        messages: z.number(),
+        unreadable: z.number().describe('Messages and items that were skipped.'),
+      })
+      .optional()
+      .describe('Only for the Push Port. The counts are of all servers together.'),
   })
   .meta({ id: 'FeedHealth' });
 export type FeedHealth = z.infer<typeof feedHealth>;

@@ -51,6 +51,36 @@ const portion = z.object({
   callingPoints: z.array(callingPoint),
 });
 
+export const lastReport = z.object({
+  name: z.string(),
+  event: z.enum(['arrived', 'departed', 'passed']),
+  at: isoInstant,
+});
+
+export const trainSummary = z
+  .object({
+    serviceId: z.string(),
+    headcode: z.string().nullable(),
+    operator: z.string(),
+    scheduled: z.string().describe('When it is booked to start, as HH:mm in Britain.'),
+    originName: z.string(),
+    destinationName: z.string(),
+    lastReport: lastReport.nullable(),
+    lateMinutes: z.number(),
+    isDelayUnknown: z.boolean(),
+  })
+  .meta({ id: 'TrainSummary' });
+export type TrainSummary = z.infer<typeof trainSummary>;
+
+const formedBy = trainSummary.extend({
+  arrival: z.object({
+    scheduled: z.string(),
+    expected: z.string().describe('HH:mm, "On time", "Delayed", "Cancelled" or "No report".'),
+    lateMinutes: z.number().nullable(),
+    hasArrived: z.boolean(),
+  }),
+});
+
 export const serviceDetail = feedAnswer
   .extend({
     serviceId: z.string(),
@@ -72,6 +102,7 @@ export const serviceDetail = feedAnswer
     reason: z.string().nullable(),
     isLive: z.boolean().describe('False once the feed has lost sight of the train.'),
     formation: formation.nullable(),
+    formedBy: formedBy.nullable().describe('Until it starts: the passenger service whose train will form it.'),
     routeShape: z
       .array(z.tuple([z.number(), z.number()]))
       .nullable()

@@ -1,9 +1,8 @@
 import type { Station } from '@train-times/core/api/stations';
-import type { Call } from '@train-times/core/railway/run';
 import { parseServiceId } from '@train-times/core/railway/service-id';
 import type { StationDirectory } from '@train-times/core/stations/station-directory';
 import * as z from 'zod';
-import type { RailSource, Sourced } from '../railway/source.ts';
+import type { RailSource, ServiceCall, Sourced } from '../railway/source.ts';
 import { ApiError } from './errors.ts';
 
 const STATION_ID = /^([A-Z]{3}|\d{3}[A-Z0-9]{3,17})$/;
@@ -28,7 +27,7 @@ export function requireStation(stations: StationDirectory, id: string): Station 
 }
 
 /** Ids are opaque to callers, so one that cannot be read is as unknown as one that names no train. */
-export async function requireService(rail: RailSource, id: string): Promise<Sourced<Call>> {
+export async function requireService(rail: RailSource, id: string): Promise<Sourced<ServiceCall>> {
   const ref = parseServiceId(id);
   const service = ref && (await rail.service(ref));
   if (!service) throw new ApiError('unknown_service', 'That service is unknown, or is no longer live.');

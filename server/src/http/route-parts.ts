@@ -1,10 +1,10 @@
 import type { StationDirectory } from '@train-times/core/stations/station-directory';
-import type { RailSource } from '../railway/source.ts';
+import type { Railway } from '../railway/stream/railway.ts';
 import type { AnswerCache } from './answer-cache.ts';
 
 /** What the feed routes answer from. */
 export interface RouteParts {
   readonly answers: AnswerCache;
   readonly stations: StationDirectory;
-  readonly rail: RailSource;
+  readonly rail: Railway;
 }

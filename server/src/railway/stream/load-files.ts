@@ -1,0 +1,87 @@
+import type { Instant } from '@train-times/core/time/instant';
+import type { Element } from '../../feeds/push-port/element.ts';
+import type { DailyFile, XmlText } from '../../feeds/push-port/feed.ts';
+import { readReference } from '../../feeds/push-port/read-reference.ts';
+import { readMadeAt, readSentAt } from '../../feeds/push-port/read-updates.ts';
+import { streamXml } from '../../feeds/push-port/xml.ts';
+import type { Change } from './draft.ts';
+import { eachInSlices } from './pace.ts';
+import type { StreamState } from './state.ts';
+import { FROM_TIMETABLE, hasNewsBefore, withoutNewsBefore, type Train } from './train.ts';
+
+/** Few enough that live messages never wait long behind a national file. */
+const ITEMS_PER_CHANGE = 250;
+const REMEMBERED_FILES = 100;
+const ALWAYS = { from: -Infinity, until: Infinity };
+
+/** Stores a file's items in batches. `note` sees each one first. */
+async function addAll(items: AsyncIterable<Element>, sentAt: Instant, change: Change, note: (item: Element) => void) {
+  const batch: Element[] = [];
+  const store = () => change((draft) => eachInSlices(batch.splice(0), (item) => draft.addItem(item, sentAt)));
+  for await (const item of items) {
+    note(item);
+    if (batch.push(item) === ITEMS_PER_CHANGE) await store();
+  }
+  await store();
+}
+
+async function loadReference(items: AsyncIterable<Element>, change: Change): Promise<void> {
+  const reference = await readReference(items);
+  await change((draft) => {
+    draft.reference = reference;
+    draft.status.hasReference = true;
+  });
+}
+
+async function loadTimetable(madeAt: Instant, items: AsyncIterable<Element>, state: StreamState, change: Change) {
+  const dates = new Set<string | undefined>();
+  const unlisted = new Set<string | undefined>(state.trainsDuring(ALWAYS).map(({ rid }) => rid));
+  await addAll(items, FROM_TIMETABLE, change, ({ attributes }) => {
+    dates.add(attributes.ssd);
+    unlisted.delete(attributes.rid);
+  });
+
+  // Yesterday's file reached into today. A train that only it knew of has been taken out of the timetable.
+  const isDropped = ({ rid, schedule }: Train) =>
+    unlisted.has(rid) &&
+    schedule?.sentAt === FROM_TIMETABLE &&
+    schedule.startsAt >= madeAt &&
+    dates.has(schedule.startDate);
+  await change((draft) => {
+    for (const { rid } of state.trainsDuring(ALWAYS).filter(isDropped)) {
+      draft.editTrain(rid, (train) => ({ ...train, schedule: undefined }));
+    }
+    draft.status.timetableMadeAt = Math.max(madeAt, draft.status.timetableMadeAt ?? 0);
+    draft.status.wholeAt = Math.max(madeAt, draft.status.wholeAt);
+  });
+}
+
+/** A file that proves to be cut short throws, and does not count as loaded. */
+export async function loadDailyFile(file: DailyFile, state: StreamState, change: Change): Promise<void> {
+  await using items = streamXml(file.read());
+  const { value: root } = await items.next();
+  if (root?.name === 'PportTimetableRef') await loadReference(items, change);
+  else if (root?.name === 'PportTimetable') await loadTimetable(readMadeAt(root), items, state, change);
+  else throw new Error('It is neither a timetable nor a reference file');
+
+  await change(({ status }) => {
+    status.loadedFiles = [...status.loadedFiles, file.name].slice(-REMEMBERED_FILES);
+  });
+}
+
+export async function loadSnapshot(text: XmlText, state: StreamState, change: Change): Promise<void> {
+  await using items = streamXml(text);
+  const takenAt = readSentAt((await items.next()).value);
+  const names = new Set<string>();
+  await addAll(items, takenAt, change, ({ name }) => names.add(name));
+  if (!names.has('sR')) throw new Error('The snapshot is empty');
+
+  const isOutdated = (train: Train) => train.schedule?.sentAt === takenAt && hasNewsBefore(train, takenAt);
+  await change((draft) => {
+    for (const { rid } of state.trainsDuring(ALWAYS).filter(isOutdated)) {
+      draft.editTrain(rid, (train) => withoutNewsBefore(train, takenAt));
+    }
+    draft.forgetNoticesBefore(takenAt);
+    draft.status.wholeAt = Math.max(takenAt, draft.status.wholeAt);
+  });
+}
