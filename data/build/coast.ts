@@ -1,14 +1,15 @@
-import { encodePath, lengthMetres, pathThrough } from '@train-times/core/geometry/path';
+import { contains, type Bounds } from '@train-times/core/geometry/bounds';
+import { lengthMetres, pathThrough } from '@train-times/core/geometry/path';
 import type { Place } from '@train-times/core/geometry/place';
-import type { Bounds } from '@train-times/core/track/track-lines';
-import { merge } from 'topojson-client';
-import type { Polygon, Topology } from 'topojson-specification';
+import { feature } from 'topojson-client';
+import type { Topology } from 'topojson-specification';
 import * as z from 'zod';
-import { simplifyLine } from './simplify.ts';
-import type { Sources } from './sources.ts';
+import { encodeLine, simplifyLine, type Line } from './line.ts';
+import { bringAshore, encloses, outline } from './shore.ts';
+import { lonLat, type Sources } from './sources.ts';
 
-const BRITAIN_TOLERANCE_METRES = 20;
-const NEIGHBOURS_TOLERANCE_METRES = 300;
+/** Only land with a railway is looked at closely. */
+const TOLERANCE_METRES = { withRailway: 30, islands: 150, neighbours: 500 };
 const SHORTEST_SHORE_METRES = 1500;
 
 const EXTENT: Bounds = { south: 43, west: -14, north: 66, east: 16 };
@@ -22,30 +23,31 @@ const area = z.discriminatedUnion('type', [
   z.object({ type: z.literal('MultiPolygon'), arcs: z.array(polygonArcs), properties }),
 ]);
 
-export function buildCoast(sources: Sources) {
-  const rings = [
-    ...britain(sources).map((ring) => simplifyLine(ring, BRITAIN_TOLERANCE_METRES)),
-    ...neighbours(sources).map((ring) => simplifyLine(ring, NEIGHBOURS_TOLERANCE_METRES)),
-  ];
-  const shores = rings
-    .map(pathThrough)
-    .filter((ring) => ring.lats.length > 3 && lengthMetres(ring) >= SHORTEST_SHORE_METRES);
-  return { rings: shores.map(encodePath) };
+export function buildCoast(sources: Sources, stations: readonly Place[]) {
+  const shores = britain(sources).map((ring) =>
+    stations.some((station) => encloses(ring, station))
+      ? bringAshore(simplifyLine(ring, TOLERANCE_METRES.withRailway), stations)
+      : simplifyLine(ring, TOLERANCE_METRES.islands),
+  );
+  const overseas = neighbours(sources).map((ring) => simplifyLine(ring, TOLERANCE_METRES.neighbours));
+  return { rings: [...shores, ...overseas].filter(isWorthDrawing).map(encodeLine) };
 }
 
-function britain(sources: Sources): Place[][] {
-  const { polygons, outline } = readAreas(sources, 'coast/gb-regions.topo.json', 'eer');
-  return outline(polygons);
+function isWorthDrawing(ring: Line): boolean {
+  return ring.length > 3 && lengthMetres(pathThrough(ring)) >= SHORTEST_SHORE_METRES;
 }
 
-function neighbours(sources: Sources): Place[][] {
-  const { polygons, outline } = readAreas(sources, 'coast/natural-earth-countries-10m.topo.json.gz', 'countries');
-  const wanted = polygons.filter((polygon) => {
-    const places = outline([polygon]).flat();
-    return polygon.name === 'United Kingdom'
-      ? places.every((place) => contains(NORTHERN_IRELAND, place))
-      : places.some((place) => contains(EXTENT, place));
-  });
+function britain(sources: Sources): Line[] {
+  return outline(readAreas(sources, 'coast/gb-regions.topo.json', 'eer').flatMap((region) => region.rings));
+}
+
+function neighbours(sources: Sources): Line[] {
+  const countries = readAreas(sources, 'coast/natural-earth-countries-10m.topo.json.gz', 'countries');
+  const wanted = countries.flatMap(({ name, rings }) =>
+    name === 'United Kingdom'
+      ? rings.filter((ring) => ring.every((place) => contains(NORTHERN_IRELAND, place)))
+      : rings.filter((ring) => ring.some((place) => contains(EXTENT, place))),
+  );
   return outline(wanted).map((ring) => ring.map((place) => heldWithin(EXTENT, place)));
 }
 
@@ -59,22 +61,12 @@ function readAreas(sources: Sources, file: string, layer: string) {
     }),
   );
   const topology: Topology = { type: 'Topology', arcs, transform, objects: {} };
-  return {
-    polygons: objects[layer]!.geometries.flatMap((geometry) =>
-      geometry.arcs.map((rings) => ({ type: 'Polygon' as const, arcs: rings, name: geometry.properties.name })),
-    ),
-    /** The rings around the polygons taken together, without the borders between them. */
-    outline: (polygons: Polygon[]) =>
-      merge(topology, polygons)
-        .coordinates.flat()
-        .map((ring) => ring.map(([lon, lat]): Place => ({ lat: lat!, lon: lon! }))),
-  };
+  return objects[layer]!.geometries.map((geometry) => {
+    const { coordinates } = feature(topology, { type: 'MultiPolygon', arcs: geometry.arcs }).geometry;
+    return { name: geometry.properties.name, rings: z.array(z.array(lonLat)).parse(coordinates.flat()) };
+  });
 }
 
 function heldWithin({ south, west, north, east }: Bounds, { lat, lon }: Place): Place {
   return { lat: Math.min(north, Math.max(south, lat)), lon: Math.min(east, Math.max(west, lon)) };
-}
-
-function contains({ south, west, north, east }: Bounds, { lat, lon }: Place): boolean {
-  return lat >= south && lat <= north && lon >= west && lon <= east;
 }

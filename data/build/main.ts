@@ -1,10 +1,12 @@
 import { writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { buildCoast } from './coast.ts';
+import { readNaptanStops } from './naptan.ts';
 import { SourceError, Sources } from './sources.ts';
+import { buildStationTiplocs } from './station-tiplocs.ts';
 import { buildStations, readRailStations } from './stations.ts';
 import { formatTable } from './table-format.ts';
-import { buildStationTiplocs, buildTimingPoints } from './timing-points.ts';
+import { buildTimingPoints } from './timing-points.ts';
 import { buildTrack } from './track.ts';
 import { buildUndergroundRoutes } from './underground-routes.ts';
 import { readUndergroundLines } from './underground-source.ts';
@@ -12,13 +14,14 @@ import { buildUndergroundTrack } from './underground-track.ts';
 
 function buildTables(sources: Sources) {
   const railStations = readRailStations(sources);
+  const stops = readNaptanStops(sources);
   const lines = readUndergroundLines(sources);
   return {
     stations: buildStations(railStations, lines),
     'station-tiplocs': buildStationTiplocs(railStations),
-    'timing-points': buildTimingPoints(sources),
+    'timing-points': buildTimingPoints(sources, stops),
     track: buildTrack(sources),
-    coast: buildCoast(sources),
+    coast: buildCoast(sources, stops),
     'underground-routes': buildUndergroundRoutes(lines),
     'underground-track': buildUndergroundTrack(lines),
     'underground-lines': { lines: lines.map(({ id, name, colour }) => ({ id, name, colour })) },

@@ -1,8 +1,6 @@
 import { intervalAt, lengthMetres, pathThrough, poseAlong, verticesOf } from '@train-times/core/geometry/path';
 import { distanceMetres, type Place } from '@train-times/core/geometry/place';
-import { TrackLines } from '@train-times/core/track/track-lines';
-
-export type Line = readonly Place[];
+import { indexLines, keyOf, type Line } from './line.ts';
 
 /** An end this close to another line is on it. */
 const TOUCHING_METRES = 2;
@@ -13,13 +11,11 @@ const LINK_TAPER = 5;
 /** Junctions closer together are one: so short a section has no bearing once it is rounded to the metre. */
 const SHORTEST_SECTION_METRES = 4;
 
-export const indexLines = (lines: readonly Line[]) => new TrackLines(lines.map(pathThrough));
-const keyOf = ({ lat, lon }: Place) => `${lat},${lon}`;
 const endsOf = (line: Line) => [line[0]!, line.at(-1)!] as const;
 
 /** Cuts lines into sections that meet only at their ends. Lines that merely cross stay apart: most are bridges. */
 export function joinLines(lines: readonly Line[]): Line[] {
-  return mergeCloseJunctions(cutAtJunctions(attachEnds([...lines, ...linksAcrossGaps(lines)])));
+  return mergeCloseJunctions(cutAtJunctions(attachEnds([...lines, ...linksAcrossGaps(lines)]))).flatMap(halveLoop);
 }
 
 function linksAcrossGaps(lines: readonly Line[]): Line[] {
@@ -80,4 +76,11 @@ function mergeCloseJunctions(sections: readonly Line[]): Line[] {
   return sections
     .filter((section) => !isStub(section))
     .map((section) => [settled(section[0]!), ...section.slice(1, -1), settled(section.at(-1)!)]);
+}
+
+/** A place snaps to each section once, and both sides of Liverpool's loop run through James Street. */
+function halveLoop(section: Line): Line[] {
+  const [start, end] = endsOf(section);
+  const middle = section.length >> 1;
+  return keyOf(start) === keyOf(end) ? [section.slice(0, middle + 1), section.slice(middle)] : [section];
 }

@@ -1,14 +1,13 @@
-import { encodePath, pathThrough } from '@train-times/core/geometry/path';
-import type { Place } from '@train-times/core/geometry/place';
+import { bearingDeg, RADIANS_PER_DEGREE, type Place } from '@train-times/core/geometry/place';
 import * as z from 'zod';
+import { encodeLine, indexLines, simplifyLine, type Line } from './line.ts';
 import { MISSING_LINKS } from './missing-links.ts';
-import { simplifyLine } from './simplify.ts';
 import { lonLat, SourceError, type Sources } from './sources.ts';
 import { toMetre } from './table-format.ts';
-import { indexLines, joinLines, type Line } from './track-joins.ts';
+import { joinLines } from './track-joins.ts';
 
 const FURTHEST_FROM_SOURCE_METRES = 5;
-/** Rounding to five decimal places takes up the rest. */
+/** Rounding and the joins take up the rest. */
 const TOLERANCE_METRES = 3;
 const LINK_REACH_METRES = 50;
 
@@ -19,10 +18,10 @@ export function buildTrack(sources: Sources) {
   const { features } = sources.json('track/gb-track.geojson.gz', trackFile);
   const surveyed = features.flatMap((feature) => feature.geometry?.coordinates ?? []);
   const sections = joinLines([...surveyed, ...missingLinks(surveyed)]).map((section) =>
-    simplifyLine(section, TOLERANCE_METRES).map(toMetre),
+    withoutSpikes(simplifyLine(section, TOLERANCE_METRES).map(toMetre)),
   );
   checkFollows(sections, surveyed);
-  return { sections: sections.map((section) => encodePath(pathThrough(section))) };
+  return { sections: sections.map(encodeLine) };
 }
 
 function missingLinks(surveyed: readonly Line[]): Line[] {
@@ -35,6 +34,15 @@ function missingLinks(surveyed: readonly Line[]): Line[] {
       return snap;
     }),
   );
+}
+
+/** Here and there the source doubles back for a few metres, which would spin a train round. */
+function withoutSpikes(line: Line): Line {
+  const spike = line.findIndex((place, i) => {
+    const [before, after] = [line[i - 1], line[i + 1]];
+    return before && after && Math.cos((bearingDeg(place, after) - bearingDeg(before, place)) * RADIANS_PER_DEGREE) < 0;
+  });
+  return spike < 0 ? line : withoutSpikes(line.toSpliced(spike, 1));
 }
 
 export function checkFollows(sections: readonly Line[], surveyed: readonly Line[]): void {

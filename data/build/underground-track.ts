@@ -1,8 +1,7 @@
-import { encodePath, pathThrough, slicePath, verticesOf } from '@train-times/core/geometry/path';
+import { slicePath, verticesOf } from '@train-times/core/geometry/path';
 import { distanceMetres, type Place } from '@train-times/core/geometry/place';
 import type { Snap } from '@train-times/core/track/track-lines';
-import { simplifyLine } from './simplify.ts';
-import { indexLines, type Line } from './track-joins.ts';
+import { encodeLine, indexLines, simplifyLine, type Line } from './line.ts';
 import type { Branch, SourceLine } from './underground-source.ts';
 
 const TOLERANCE_METRES = 3;
@@ -30,7 +29,7 @@ export function buildUndergroundTrack(lines: readonly SourceLine[]) {
       });
       return links.map(({ from, to, line }) => {
         const joined = between(platformOf(from, links), platformOf(to, links), line);
-        return [source.id, from.id, to.id, encodePath(pathThrough(simplifyLine(joined, TOLERANCE_METRES)))];
+        return [source.id, from.id, to.id, encodeLine(simplifyLine(joined, TOLERANCE_METRES))];
       });
     }),
   };

@@ -1,16 +1,12 @@
-import FlatQueue from 'flatqueue';
-import type { Berth, Site, Way } from './network.ts';
-import { chordMetres } from './space-point.ts';
+import { distanceMetres } from '../geometry/place.ts';
+import { CHANGING_LINE_COST, REVERSING_AT_CALL_COST, UNREACHABLE_COST } from './costs.ts';
+import type { HubLabels, Spoke } from './hub-labels.ts';
+import type { Berth } from './network.ts';
 
-// Costs are in metres: how far round a train would go to avoid each thing.
-const REVERSING_AT_CALL_COST = 1500;
-/** Leaving a call from another line than the one it came in on, by a link that the track data lacks. */
-const CHANGING_LINE_COST = 6000;
-const REVERSING_AT_JUNCTION_COST = 20_000;
-/** For each metre from a berth to its place. Above 2, a train gains nothing by turning back short of a station. */
-const OFFSET_COST = 3;
+/** Few legs are longer than this many times the straight line. It affects only speed. */
+const USUAL_WINDING = 1.5;
 
-/** A train at a berth, and the leg that brought it to that site. */
+/** A train at a berth, what its journey has cost so far, and the leg that brought it to that site. */
 export interface Stand {
   readonly berth: Berth;
   readonly cost: number;
@@ -18,89 +14,111 @@ export interface Stand {
 }
 
 export interface Leg {
-  readonly to: Berth;
-  readonly lastStep: Step;
-}
-
-/** A train on a way. `cost` is what it has spent by the way's end. */
-export interface Step {
-  readonly way: Way;
-  readonly cost: number;
   readonly from: Stand;
-  readonly previous: Step | null;
+  /** From the start to the hub, as the spoke that runs the other way. */
+  readonly toHub: Spoke;
+  readonly fromHub: Spoke;
+  readonly to: Berth;
 }
 
-/** A train that starts at a site may stand at any of its berths. */
-export function startingStands(site: Site): Stand[] {
-  return site.berths.map((berth) => ({ berth, cost: berth.offsetMetres * OFFSET_COST, leg: null }));
+export function cheapest(stands: readonly Stand[]): Stand | undefined {
+  let best = stands[0];
+  for (let i = 1; i < stands.length; i++) if (stands[i]!.cost < best!.cost) best = stands[i];
+  return best;
 }
 
-/** A* from every stand at one site to every berth of the next, at once. */
+/** Carries a train from one site to the next. Loops are indexed, which is twice as fast where there is no JIT. */
 export class LegSearch {
-  private readonly queue = new FlatQueue<Step>();
-  /** For each way, the number of the last search to go beyond it. This saves clearing marks between searches. */
-  private readonly passedIn: number[];
-  private searchNumber = 0;
+  private readonly labels: HubLabels;
+  // The cheapest way found from the current site to each hub.
+  private readonly costs: Int32Array;
+  private readonly origins: Stand[];
+  private readonly spokes: Spoke[];
 
-  constructor(wayCount: number) {
-    this.passedIn = new Array<number>(wayCount).fill(0);
+  constructor(labels: HubLabels) {
+    this.labels = labels;
+    this.costs = new Int32Array(labels.length);
+    this.origins = new Array<Stand>(labels.length);
+    this.spokes = new Array<Spoke>(labels.length);
   }
 
-  /** The cheapest stand at each of the site's berths; none if the site cannot be reached. */
-  advance(stands: readonly Stand[], site: Site): Stand[] {
-    const { queue, passedIn } = this;
-    const searchNumber = ++this.searchNumber;
-    const goal = new Goal(site);
-    const enter = (way: Way, costAtStart: number, from: Stand, previous: Step | null) => {
-      const step = { way, cost: costAtStart + way.lengthMetres, from, previous };
-      const index = site.berthIndexOn.get(way);
-      if (index !== undefined) goal.offer(index, step);
-      const leastCost = step.cost + chordMetres(way.end, site.point);
-      if (leastCost < goal.dearestCost) queue.push(step, leastCost);
-    };
-
-    queue.clear();
-    for (const stand of stands) enter(stand.berth.way, stand.cost - stand.berth.alongMetres, stand, null);
-    while (queue.length > 0 && queue.peekValue()! < goal.dearestCost) {
-      const step = queue.pop()!;
-      if (passedIn[step.way.id] === searchNumber) continue;
-      passedIn[step.way.id] = searchNumber;
-      for (const way of step.way.ahead) enter(way, step.cost, step.from, step);
-      for (const way of step.way.behind) enter(way, step.cost + REVERSING_AT_JUNCTION_COST, step.from, step);
+  /** The cheapest stand at each berth. If none can be reached, the train starts afresh from all of them. */
+  advance(stands: readonly Stand[], berths: readonly Berth[]): Stand[] {
+    const start = cheapest(stands);
+    if (start && berths[0]) {
+      const likelyCost =
+        start.cost +
+        Math.ceil(distanceMetres(start.berth, berths[0]) * USUAL_WINDING) +
+        berths[0].offsetCost +
+        REVERSING_AT_CALL_COST;
+      // Hubs close by usually settle it. If not, what they gave bounds a second look.
+      let reached = this.reach(stands, berths, start.cost, likelyCost);
+      const dearestCost = reached.reduce((most, { cost }) => (cost > most ? cost : most), 0);
+      if (dearestCost > likelyCost) reached = this.reach(stands, berths, start.cost, dearestCost);
+      if (reached[0]!.leg) return reached;
     }
-    return goal.stands;
+    return berths.map((berth) => ({ berth, cost: berth.offsetCost, leg: null }));
+  }
+
+  /** Exact for every stand that costs no more than the limit. */
+  private reach(stands: readonly Stand[], berths: readonly Berth[], startCost: number, limit: number): Stand[] {
+    this.costs.fill(UNREACHABLE_COST);
+    for (let i = 0; i < stands.length; i++) this.depart(stands[i]!, limit);
+    return readyToLeave(berths.map((berth) => this.arrive(berth, limit - startCost)));
+  }
+
+  private depart(stand: Stand, limit: number): void {
+    const { costs, origins, spokes } = this;
+    const label = this.labels[stand.berth.way.id ^ 1]!;
+    const costAtMiddle = stand.cost - stand.berth.costFromMiddle;
+    const furthest = limit - costAtMiddle;
+    for (let i = 0; i < label.length; i++) {
+      const spoke = label[i]!;
+      if (spoke.costBeyondHub > furthest) break;
+      const hub = spoke.hub ^ 1;
+      const cost = costAtMiddle + spoke.cost;
+      if (cost >= costs[hub]!) continue;
+      costs[hub] = cost;
+      origins[hub] = stand;
+      spokes[hub] = spoke;
+    }
+  }
+
+  private arrive(berth: Berth, legLimit: number): Stand {
+    const { costs, origins, spokes } = this;
+    const label = this.labels[berth.way.id]!;
+    const furthest = legLimit - berth.costFromMiddle;
+    let fromHub: Spoke | null = null;
+    let costAtMiddle = UNREACHABLE_COST;
+    for (let i = 0; i < label.length; i++) {
+      const spoke = label[i]!;
+      if (spoke.costBeyondHub > furthest) break;
+      const cost = costs[spoke.hub]! + spoke.cost;
+      if (cost >= costAtMiddle || (!spoke.previous && isBeyond(origins[spoke.hub]!.berth, berth))) continue;
+      costAtMiddle = cost;
+      fromHub = spoke;
+    }
+    if (!fromHub) return { berth, cost: UNREACHABLE_COST, leg: null };
+    const leg = { from: origins[fromHub.hub]!, toHub: spokes[fromHub.hub]!, fromHub, to: berth };
+    return { berth, cost: costAtMiddle + berth.costFromMiddle + berth.offsetCost, leg };
   }
 }
 
-/** The cheapest stands found so far at a site. */
-class Goal {
-  readonly stands: Stand[] = [];
-  /** No step that costs more can improve on any stand. */
-  dearestCost = Infinity;
-  private readonly berths: readonly Berth[];
+function isBeyond(berth: Berth, other: Berth): boolean {
+  return berth.way === other.way && berth.alongMetres > other.alongMetres;
+}
 
-  constructor(site: Site) {
-    this.berths = site.berths;
-  }
-
-  offer(index: number, step: Step): void {
-    const { berths, stands } = this;
-    const to = berths[index]!;
-    const isAlreadyPast = !step.previous && to.alongMetres < step.from.berth.alongMetres;
-    const runningCost = step.cost - step.way.lengthMetres + to.alongMetres;
-    const arrivalCost = runningCost + to.offsetMetres * OFFSET_COST;
-    if (isAlreadyPast || arrivalCost >= (stands[index]?.cost ?? Infinity)) return;
-
-    const leg = { to, lastStep: step };
-    let dearestCost = 0;
-    for (let i = 0; i < berths.length; i++) {
-      const berth = berths[i]!;
-      let cost = arrivalCost;
-      if (i === (index ^ 1)) cost += REVERSING_AT_CALL_COST;
-      else if (i !== index) cost += CHANGING_LINE_COST + berth.offsetMetres * OFFSET_COST;
-      if (cost < (stands[i]?.cost ?? Infinity)) stands[i] = { berth, cost, leg };
-      dearestCost = Math.max(dearestCost, stands[i]!.cost);
-    }
-    this.dearestCost = dearestCost;
-  }
+/** A train may take up a berth by arriving there, by turning round, or by changing line. */
+function readyToLeave(arrivals: readonly Stand[]): Stand[] {
+  const best = cheapest(arrivals)!;
+  return arrivals.map((arrival, i) => {
+    const { berth } = arrival;
+    const opposite = arrivals[i ^ 1]!;
+    const turnedCost = opposite.cost + REVERSING_AT_CALL_COST;
+    const changedCost = best.cost + CHANGING_LINE_COST + berth.offsetCost;
+    if (arrival.cost <= turnedCost && arrival.cost <= changedCost) return arrival;
+    return turnedCost <= changedCost
+      ? { berth, cost: turnedCost, leg: opposite.leg }
+      : { berth, cost: changedCost, leg: best.leg };
+  });
 }

@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import type { Path } from '../geometry/path.ts';
 import type { Place } from '../geometry/place.ts';
 import { pathOfLeg } from './leg-path.ts';
-import { LegSearch, startingStands, type Leg, type Stand } from './leg-search.ts';
+import { cheapest, LegSearch, type Leg, type Stand } from './leg-search.ts';
 import type { TrackNetwork } from './network.ts';
 
 const CACHED_LEGS = 40_000;
@@ -16,7 +16,7 @@ export class TrackRouter {
 
   constructor(network: TrackNetwork) {
     this.network = network;
-    this.search = new LegSearch(network.ways.length);
+    this.search = new LegSearch(network.labels);
   }
 
   /**
@@ -24,34 +24,22 @@ export class TrackRouter {
    * Where a place has several lines, the choice is made over the whole series, so that legs meet wherever they can.
    */
   route(places: readonly Place[]): (Path | null)[] {
-    const standsAt = this.standsThrough(places);
+    let stands: Stand[] = [];
+    const standsAt = places.map((place) => (stands = this.search.advance(stands, this.network.siteAt(place).berths)));
+
     const paths: (Path | null)[] = [];
-    let stand: Stand | undefined;
+    let leg: Leg | null | undefined;
     for (let i = places.length - 1; i > 0; i--) {
-      const leg: Leg | null | undefined = (stand ?? cheapest(standsAt[i]!))?.leg;
+      leg = (leg?.from ?? cheapest(standsAt[i]!))?.leg;
       paths.push(leg ? this.pathOf(leg) : null);
-      stand = leg?.lastStep.from;
     }
     return paths.reverse();
   }
 
-  private standsThrough(places: readonly Place[]): Stand[][] {
-    let stands: Stand[] = [];
-    return places.map((place) => {
-      const site = this.network.siteAt(place);
-      const reached = site.berths.length > 0 ? this.search.advance(stands, site) : [];
-      return (stands = reached.length > 0 ? reached : startingStands(site));
-    });
-  }
-
   private pathOf(leg: Leg): Path {
-    const key = `${leg.lastStep.from.berth.id} ${leg.to.id}`;
+    const key = `${leg.from.berth.id} ${leg.to.id}`;
     let path = this.paths.get(key);
-    if (!path) this.paths.set(key, (path = pathOfLeg(leg)));
+    if (!path) this.paths.set(key, (path = pathOfLeg(leg, this.network.ways)));
     return path;
   }
-}
-
-function cheapest(stands: readonly Stand[]): Stand | undefined {
-  return stands.reduce<Stand | undefined>((best, stand) => (best && best.cost <= stand.cost ? best : stand), undefined);
 }

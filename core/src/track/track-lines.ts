@@ -1,13 +1,7 @@
 import Flatbush from 'flatbush';
+import { boundsAround, type Bounds } from '../geometry/bounds.ts';
 import { slicePath, type Path } from '../geometry/path.ts';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Place } from '../geometry/place.ts';
-
-export interface Bounds {
-  readonly south: number;
-  readonly west: number;
-  readonly north: number;
-  readonly east: number;
-}
 
 /** The point of one line that is closest to a place. */
 export interface Snap extends Place {
@@ -37,10 +31,7 @@ export class TrackLines {
   /** One snap for each line that comes within the radius, closest first. */
   near(place: Place, radiusMetres: number): Snap[] {
     const shrink = Math.cos(place.lat * RADIANS_PER_DEGREE);
-    const up = radiusMetres / METRES_PER_DEGREE;
-    const across = up / shrink;
-    const bounds = { south: place.lat - up, west: place.lon - across, north: place.lat + up, east: place.lon + across };
-    return [...this.segmentsByLine(bounds)]
+    return [...this.segmentsByLine(boundsAround(place, radiusMetres))]
       .map(([line, segments]) => segments.map((segment) => this.snap(place, shrink, line, segment)).sort(byOffset)[0]!)
       .filter((snap) => snap.offsetMetres <= radiusMetres)
       .sort(byOffset);

@@ -1,0 +1,14 @@
+// A route costs its length in whole metres, plus these: how far round a train would go to avoid each thing.
+
+export const REVERSING_AT_CALL_COST = 1500;
+
+/** Leaving a call on another line than the one it came in on, by a link that the track data lacks. */
+export const CHANGING_LINE_COST = 6000;
+
+export const REVERSING_AT_JUNCTION_COST = 20_000;
+
+/** For each metre from a berth to its place: enough to take a train into Inverness, not round the curve outside. */
+export const OFFSET_COST = 10;
+
+/** Dearer than any route, and small enough that sums with it stay 31-bit integers, which engines add fastest. */
+export const UNREACHABLE_COST = 2 ** 29;
