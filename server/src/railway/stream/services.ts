@@ -3,7 +3,7 @@ import { formatServiceId, serviceRefOf } from '@train-times/core/railway/service
 import { MINUTE_MS } from '@train-times/core/time/instant';
 import { LRUCache } from 'lru-cache';
 import { portionsOf, throughStopsOf } from './associations.ts';
-import { destinationsOf } from './destinations.ts';
+import { announcedDestinations } from './destinations.ts';
 import type { Reference } from './reference.ts';
 import { shown, type ShownTrain, type Stop } from './shown.ts';
 import type { StreamState } from './state.ts';
@@ -65,7 +65,7 @@ export class Service {
       serviceId: formatServiceId(ref),
       run: isAsRun ? run : { ...run, delayReason, cancelReason },
       index,
-      destinations: destinationsOf(run, index, visit.falseDestination, reference),
+      destinations: announcedDestinations(run, index, visit.falseDestination, reference),
     };
   }
 }
