@@ -1,31 +1,27 @@
 import { defineConfig } from 'vitest/config';
 
+function project(name, timeoutSeconds, options = {}) {
+  const timeout = timeoutSeconds * 1000;
+  return {
+    test: { name, include: [`test/${name}/**/*.test.ts`], testTimeout: timeout, hookTimeout: timeout, ...options },
+  };
+}
+
 export default defineConfig({
   test: {
     projects: [
-      {
-        test: {
-          name: 'unit',
-          include: ['{core,data,server,app,dev}/**/*.test.ts', 'test/server/**/*.test.ts'],
-          setupFiles: ['test/support/seed-properties.ts'],
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
-        },
-      },
-      {
-        test: {
-          name: 'journeys',
-          include: ['test/journeys/**/*.test.ts'],
-          globalSetup: ['test/journeys/support/export-app.ts'],
-          maxWorkers: 2,
-          testTimeout: 120_000,
-          hookTimeout: 120_000,
-          expect: { poll: { timeout: 20_000 } },
-        },
-      },
-      {
-        test: { name: 'captures', include: ['test/captures/**/*.test.ts'], testTimeout: 300_000, hookTimeout: 300_000 },
-      },
+      project('unit', 60, {
+        include: ['{core,data,server,app,dev}/**/*.test.ts', 'test/server/**/*.test.ts'],
+        setupFiles: ['test/support/seed-properties.ts'],
+      }),
+      project('journeys', 120, {
+        globalSetup: ['test/journeys/support/export-app.ts'],
+        maxWorkers: 2,
+        expect: { poll: { timeout: 20_000 } },
+      }),
+      project('captures', 300),
+      project('kafka', 180),
+      project('release', 900, { fileParallelism: false }),
     ],
   },
 });
