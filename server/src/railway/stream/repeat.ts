@@ -19,7 +19,7 @@ export async function repeat(
       () => false,
       (error: unknown) => {
         // Only the message: a client's errors can carry its settings.
-        if (!signal.aborted) log.warn({ reason: (error as Error).message }, `Could not ${purpose}`);
+        if (!signal.aborted) log.error({ reason: (error as Error).message }, `Could not ${purpose}`);
         return true;
       },
     );
