@@ -1,4 +1,5 @@
-import { estimateRun, isShownAt, type RunFacts } from '@train-times/core/estimate/estimate';
+import type { Itinerary } from '@train-times/core/estimate/course';
+import { estimateRun } from '@train-times/core/estimate/estimate';
 import { uncertaintyMetres } from '@train-times/core/estimate/trajectory';
 import { blankWhereabouts, locate } from '@train-times/core/motion/motion';
 import type { Timing } from '@train-times/core/railway/run';
@@ -14,7 +15,6 @@ const optionalInstant = instant.nullable().default(null);
 const identified = z.object({ id: z.union([z.number(), z.string()]) });
 const question = identified.extend({
   now: instant,
-  maxSpeedMph: z.number().positive().nullable().default(null),
   points: z
     .array(
       z
@@ -40,10 +40,9 @@ function timing(working: Instant | null, expected: Instant | null, actual: Insta
     : { booked: null, working, expected, actual, isDelayUnknown: false, isUnreported: false };
 }
 
-function runOf({ points, maxSpeedMph }: z.infer<typeof question>): RunFacts {
+function runOf({ points }: z.infer<typeof question>): Itinerary {
   return {
     vehicle: 'train',
-    formation: { maxSpeedMph },
     points: points.map((point) => ({
       tiploc: point.tiploc,
       crs: null,
@@ -64,7 +63,7 @@ const geography = bundledGeography();
 function answer(input: unknown): object {
   const asked = question.parse(input);
   const estimate = estimateRun(runOf(asked), geography);
-  if (!estimate || !isShownAt(estimate, asked.now)) throw new Error('the train cannot be placed at that time');
+  if (!estimate) throw new Error('no known track joins its timing points in the time booked');
   const at = locate(estimate.motion, asked.now, blankWhereabouts());
   return { id: asked.id, lat: at.lat, lon: at.lon, uncertaintyMetres: uncertaintyMetres(at) };
 }

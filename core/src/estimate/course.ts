@@ -10,6 +10,9 @@ export interface Geography {
   route(places: readonly Place[]): (Path | null)[];
 }
 
+/** A run or a portion of one. */
+export type Itinerary = Pick<Run, 'vehicle' | 'points'>;
+
 /** An unbroken part of a run, laid on the track. Leg `i` leads from point `i` to the next. */
 export interface Course {
   readonly points: TimingPoint[];
@@ -30,7 +33,7 @@ export const workingAt = (timing: Timing): Instant => (timing.working ?? timing.
 export const isVisited = (point: TimingPoint): boolean => !point.isCancelled || isReported(point);
 
 /** The parts of a run whose way over the track is known, in running order. Nearly every run is one. */
-export function coursesOf(run: Pick<Run, 'vehicle' | 'points'>, geography: Geography): Course[] {
+export function coursesOf(run: Itinerary, geography: Geography): Course[] {
   if (run.vehicle !== 'train') return [];
   const isHighSpeed = run.points.some(({ crs }) => HIGH_SPEED_1_STATIONS.includes(crs ?? ''));
   const legsBetween = (points: TimingPoint[]) =>

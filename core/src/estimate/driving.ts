@@ -76,7 +76,7 @@ export function driveIn(flatOut: Drive, allowedMs: number): Drive {
   return { metres: flatOut.metres, elapsedMs: flatOut.elapsedMs.map(fit) };
 }
 
-/** For a train whose top speed is not published: the lowest usual one that its timetable leaves room for. */
+/** The lowest usual top speed that would keep the timetable. It serves as well as the published one, which few runs have. */
 export function impliedTopSpeedMph({ points, metres }: Course): number {
   const averagesMph = points.slice(1).map((point, leg) => {
     const allowedMs = workingAt(reaching(point)) - workingAt(leaving(points[leg]!)) + MINUTE_MS / 2;

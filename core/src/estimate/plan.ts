@@ -8,18 +8,16 @@ import { knownAt } from '../railway/timings.ts';
 const HALF_MINUTE_MS = MINUTE_MS / 2;
 /** A long express is slower than a local train to get under way once it is said to have left. */
 const EXPRESS_ABOVE_MPH = 100;
-const EXPRESS_START_MS = 20 * SECOND_MS;
+const EXPRESS_START_MS = 30 * SECOND_MS;
 /** Lateness changes slowly, so the reports before the last help to say where in its minute that one fell. */
 const STEPS_REMEMBERED = 6;
-const NEW_REPORT_WEIGHT = 0.5;
-/** A late train cuts its stop short, but must still open and close its doors. */
-const SHORTEST_DWELL_MS = 30 * SECOND_MS;
-const HURRIED_DWELL_MS = 60 * SECOND_MS;
+const NEW_REPORT_WEIGHT = 0.6;
 /** The feed knows of delays that no report shows yet, so its forecasts are never contradicted by more than this. */
-const FORECAST_LEEWAY_MS = 90 * SECOND_MS;
+const FORECAST_LEEWAY_MS = MINUTE_MS;
 
 /** How a train is likeliest to run on from its anchor if nothing more is known: a distance for each time. */
 export interface Plan {
+  readonly hasWorkingTimes: boolean;
   readonly times: Instant[];
   readonly metres: number[];
   readonly coming: { readonly step: Step; readonly at: Instant }[];
@@ -39,8 +37,8 @@ function follow(train: Train, index: number, previousAt: Instant): { at: Instant
   const previous = train.steps[index - 1]!;
   const bookedMs = workingAt(step.timing) - workingAt(previous.timing);
   if (step.pointIndex === previous.pointIndex) {
-    const readyAt = previousAt + Math.min(HURRIED_DWELL_MS, Math.max(SHORTEST_DWELL_MS, bookedMs));
-    return { at: Math.max(readyAt, readMinute(train, step, workingAt(step.timing))), flatOut: null };
+    // A train that is early waits for its time.
+    return { at: Math.max(previousAt + bookedMs, readMinute(train, step, workingAt(step.timing))), flatOut: null };
   }
   const flatOut = driveFlatOut(train.course, previous.pointIndex, train.topSpeedMph);
   return { at: previousAt + Math.max(bookedMs, flatOut.elapsedMs.at(-1)!), flatOut };
@@ -62,7 +60,8 @@ function sharpen(train: Train, anchor: Anchor): Instant {
 
 export function planFrom(train: Train, anchor: Anchor, until: Instant): Plan {
   let previousAt = sharpen(train, anchor);
-  const plan: Plan = { times: [previousAt], metres: [train.steps[anchor.index]!.metres], coming: [] };
+  const { timing, metres } = train.steps[anchor.index]!;
+  const plan: Plan = { hasWorkingTimes: timing.working !== null, times: [previousAt], metres: [metres], coming: [] };
   for (let index = anchor.index + 1; index < train.steps.length && previousAt < until; index++) {
     const step = train.steps[index]!;
     const { at: reckoned, flatOut } = follow(train, index, previousAt);

@@ -4,7 +4,7 @@ import { workingAt } from './course.ts';
 import { thin, type Keyframe } from './keyframes.ts';
 import { planFrom } from './plan.ts';
 import { reachAt } from './silence.ts';
-import type { Anchor, Step, Train } from './steps.ts';
+import { hasHappened, type Anchor, type Step, type Train } from './steps.ts';
 import { knownAt } from '../railway/timings.ts';
 
 const KEYFRAME_MS = 5 * SECOND_MS;
@@ -25,7 +25,7 @@ function plainRule(steps: readonly Step[], anchor: Anchor): (at: Instant) => num
 /** How far the train may be shown to go without more news. */
 function furthestMetres(steps: readonly Step[], anchor: Anchor): number {
   const { timing, metres } = steps[anchor.index]!;
-  if (timing.actual === null && !timing.isUnreported) return metres;
+  if (!hasHappened(timing)) return metres;
   // "Delayed" puts it somewhere short of that step: at the platform, or, as the least wrong guess, halfway there.
   const held = steps.findIndex((step, i) => i > anchor.index && step.timing.isDelayUnknown);
   return held < 0 ? Infinity : (steps[held - 1]!.metres + steps[held]!.metres) / 2;
@@ -37,7 +37,7 @@ export function reckon(train: Train, anchor: Anchor, until: Instant): Keyframe[]
   const start = steps[anchor.index]!;
   const plan = planFrom(train, anchor, until + PLAN_MARGIN_MS);
   const planned = (at: Instant) => interpolate(plan.times, plan.metres, at);
-  const plain = start.timing.working === null ? plainRule(steps, anchor) : null;
+  const plain = plan.hasWorkingTimes ? null : plainRule(steps, anchor);
   const furthest = furthestMetres(steps, anchor);
   const mayBeAtAStand = steps[anchor.index + 1]?.timing.isDelayUnknown;
 

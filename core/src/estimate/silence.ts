@@ -3,8 +3,10 @@ import { MINUTE_MS, SECOND_MS, type Instant } from '../time/instant.ts';
 import type { Plan } from './plan.ts';
 
 /** How far a train typically is from its plan: at once, and by the square root of the minutes since. */
-const FIRST_DRIFT_MS = 15 * SECOND_MS;
+const FIRST_DRIFT_MS = 12 * SECOND_MS;
 const GROWING_DRIFT_MS = 10 * SECOND_MS;
+/** Public times are rounded and padded, and say nothing of the way between calls. */
+const PUBLIC_TIMES_DRIFT_FACTOR = 1.5;
 /** A report has nearly always arrived this long after the event. */
 const REPORT_LAG_MS = MINUTE_MS;
 /** Many timing points never report, but a station that reported an arrival seldom misses the departure. */
@@ -40,7 +42,9 @@ function chanceOfSilence({ coming }: Plan, reached: Instant): number {
 
 /** Silence is evidence: each point that should have reported by now makes it likelier that the train is short of it. */
 export function reachAt(plan: Plan, now: Instant): Reach {
-  const driftMs = FIRST_DRIFT_MS + GROWING_DRIFT_MS * Math.sqrt(Math.max(0, now - plan.times[0]!) / MINUTE_MS);
+  const minutes = Math.max(0, now - plan.times[0]!) / MINUTE_MS;
+  const factor = plan.hasWorkingTimes ? 1 : PUBLIC_TIMES_DRIFT_FACTOR;
+  const driftMs = factor * (FIRST_DRIFT_MS + GROWING_DRIFT_MS * Math.sqrt(minutes));
   const cumulative = [0];
   let total = 0;
   for (const { drift, chance } of DRIFT_BANDS) {

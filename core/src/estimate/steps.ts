@@ -1,4 +1,5 @@
 import type { Timing } from '../railway/run.ts';
+import { likelyAt } from '../railway/timings.ts';
 import type { Instant } from '../time/instant.ts';
 import type { Course } from './course.ts';
 
@@ -31,4 +32,14 @@ export function stepsOf(course: Course): Step[] {
     if (departure) steps.push({ kind: kind === 'pass' ? 'pass' : 'departure', timing: departure, pointIndex, metres });
   });
   return steps;
+}
+
+export const hasHappened = ({ actual, isUnreported }: Timing): boolean => actual !== null || isUnreported;
+
+/** The last report; failing that, the last step that the feed takes to have happened; failing that, the start. */
+export function anchorOf(steps: readonly Step[]): Anchor {
+  const reported = steps.findLastIndex(({ timing }) => timing.actual !== null);
+  const presumed = steps.findLastIndex(({ timing }) => timing.isUnreported);
+  const index = reported >= 0 ? reported : Math.max(0, presumed);
+  return { index, at: likelyAt(steps[index]!.timing) };
 }

@@ -43,7 +43,7 @@ export function positionsRoute(api: Api, { answers, stations, rail }: RouteParts
       read,
       present: (calls, now) => ({
         positions: tracker.positions(calls, now),
-        offersAllTrains: rail.runningTrains() !== null,
+        offersAllTrains: rail.hasWholeRailway(),
       }),
       reuseMs: 2 * SECOND_MS,
     });

@@ -18,10 +18,11 @@ const rounded = (value: number, decimals: number) => Number(value.toFixed(decima
 
 function describe(call: Call, { staleAt }: Estimate, now: Instant, until: Instant): Omit<TrainMarker, 'trajectory'> {
   const { lateMinutes, isDelayUnknown } = progressOf(call.run, now);
+  const running = isDelayUnknown ? 'late' : punctuality(lateMinutes);
   return {
     serviceId: call.serviceId,
     runKey: call.run.key,
-    status: isCancelledFrom(call) ? 'cancelled' : punctuality(lateMinutes),
+    status: isCancelledFrom(call) ? 'cancelled' : running,
     lateMinutes,
     isDelayUnknown,
     stale: now >= staleAt,
