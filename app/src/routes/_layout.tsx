@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { FirstLaunch } from '../safety/FirstLaunch';
 import { AppFrame } from '../shell/AppFrame';
 
 export { CrashScreen as ErrorBoundary } from '../shell/CrashScreen';
@@ -9,7 +10,9 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout() {
   return (
     <AppFrame>
-      <Stack screenOptions={{ headerShown: false }} />
+      <FirstLaunch>
+        <Stack screenOptions={{ headerShown: false }} />
+      </FirstLaunch>
     </AppFrame>
   );
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../shell/NotFoundScreen';
+export { DeparturesScreen as default } from '../../departures/DeparturesScreen';

@@ -1,0 +1,50 @@
+import { dotted, spoken } from '../ui/phrases';
+import type { Tone } from '../ui/theme';
+import {
+  arrivalWords,
+  coachCount,
+  expectedStatus,
+  leaveWords,
+  platformWords,
+  VEHICLE_NAMES,
+  viaWords,
+  warningsOf,
+} from './departure-words';
+import type { RailRow } from './rail-rows';
+
+function badgesOf({ departure: { vehicle, journey, originName }, mayHaveGone }: RailRow) {
+  const badges: { label: string; tone: Tone }[] = [];
+  if (vehicle !== 'train') badges.push({ label: VEHICLE_NAMES[vehicle], tone: 'warning' });
+  if (mayHaveGone) badges.push({ label: originName ? 'May have arrived' : 'May have left', tone: 'muted' });
+  else if (journey?.isFirstToArrive) badges.push({ label: 'First to arrive', tone: 'good' });
+  return badges;
+}
+
+/** Everything that a row says, and all of it again as one sentence for a screen reader. */
+export function rowWords(row: RailRow, isLive: boolean, toName: string | null) {
+  const { departure, leaveInMinutes } = row;
+  const { scheduled, originName, destinationName, operator, carriages, journey, reason } = departure;
+  const words = {
+    status: expectedStatus(departure, isLive),
+    place: originName ? `From ${originName}` : destinationName,
+    via: originName ? '' : viaWords(departure),
+    arrival: journey && arrivalWords(journey),
+    train: dotted(operator, carriages !== null && coachCount(carriages)),
+    warnings: warningsOf(departure, toName),
+    badges: badgesOf(row),
+    leave: leaveInMinutes === null ? null : leaveWords(leaveInMinutes),
+  };
+  const label = spoken(
+    originName ? `${scheduled} from ${originName}` : `${scheduled} to ${destinationName}`,
+    words.via,
+    words.status.spokenWords,
+    !departure.isCancelled && platformWords(departure),
+    ...words.badges.map((badge) => badge.label),
+    ...words.warnings.map((warning) => warning.words),
+    words.arrival,
+    words.leave,
+    words.train,
+    reason,
+  );
+  return { ...words, label };
+}

@@ -1,0 +1,1 @@
+export { StationLink as default } from '../../departures/StationLink';

@@ -1,0 +1,73 @@
+import type { ServiceDetail } from '@train-times/core/api/service';
+import { router, useLocalSearchParams } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import Signpost from 'lucide-react-native/icons/signpost';
+import { observer } from 'mobx-react-lite';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet } from 'react-native';
+import { freshnessOf } from '../model/freshness';
+import { useLiveAnswer } from '../model/use-live-answer';
+import { useNow } from '../model/use-now';
+import { shareLink } from '../platform/share/share-link';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { FeedCredit } from '../ui/FeedCredit';
+import { IconButton } from '../ui/IconButton';
+import { LastUpdated } from '../ui/LastUpdated';
+import { LoadingRows } from '../ui/LoadingRows';
+import { PullToRefresh } from '../ui/PullToRefresh';
+import { RefreshButton } from '../ui/RefreshButton';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { Unavailable } from '../ui/Unavailable';
+import { RailService } from './RailService';
+import { serviceName } from './service-name';
+import { servicePath } from './service-path';
+
+export const ServiceScreen = observer(function ServiceScreen() {
+  const path = servicePath(String(useLocalSearchParams().id));
+  const live = useLiveAnswer<ServiceDetail>(path);
+  const freshness = freshnessOf(live, useNow());
+  const refresh = () => live.refresh();
+  const service = live.answer;
+
+  if (!service) {
+    const isUnknown = live.failure?.status === 400 || live.failure?.status === 404;
+    const hasFailed = freshness === 'offline' || freshness === 'stale';
+    return (
+      <Screen>
+        <ScreenHeader title="Service" />
+        <ScrollView contentContainerStyle={styles.fill}>
+          {isUnknown && <UnknownService />}
+          {hasFailed && !isUnknown && <Unavailable cause={freshness} onRetry={refresh} />}
+          {!hasFailed && <LoadingRows label="Loading the service" />}
+        </ScrollView>
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader title="Service">
+        <RefreshButton freshness={freshness} onRefresh={refresh} />
+        <IconButton label="Share this service" glyph={Share} onPress={() => shareLink(serviceName(service), path)} />
+      </ScreenHeader>
+      <ScrollView key={path} refreshControl={<PullToRefresh onRefresh={refresh} />}>
+        <RailService service={service} />
+        <FeedCredit network={service.mode} />
+      </ScrollView>
+      <SafeAreaView edges={['bottom']}>
+        <LastUpdated freshness={freshness} generatedAt={service.generatedAt} />
+      </SafeAreaView>
+    </Screen>
+  );
+});
+
+function UnknownService() {
+  return (
+    <EmptyState glyph={Signpost} title="This service cannot be found" advice="It may have finished its journey.">
+      <Button label="See departures" onPress={() => router.dismissTo('/')} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -1,0 +1,25 @@
+import type { DeparturesAnswer } from '@train-times/core/api/departures';
+import { observer } from 'mobx-react-lite';
+import { expectedStatus } from '../departures/departure-words';
+import { apiPath } from '../model/api';
+import { freshnessOf } from '../model/freshness';
+import { useLiveAnswer } from '../model/use-live-answer';
+import { useNow } from '../model/use-now';
+import { StationRow, type StationRowProps } from './StationRow';
+
+const WITHOUT_A_TRAIN = {
+  live: 'No trains in the next 2 hours',
+  waiting: 'Finding the next train…',
+  offline: 'Live data unavailable',
+  stale: 'Live data unavailable',
+};
+
+/** A station with its next train that is running. */
+export const FavouriteRow = observer(function FavouriteRow(props: StationRowProps) {
+  const live = useLiveAnswer<DeparturesAnswer>(apiPath('/departures', { station: props.station.id }));
+  const freshness = freshnessOf(live, useNow());
+  const next = freshness === 'live' && live.answer?.departures.find(({ isCancelled }) => !isCancelled);
+  if (!next) return <StationRow {...props} detail={WITHOUT_A_TRAIN[freshness]} />;
+  const service = next.vehicle === 'train' ? next.scheduled : `${next.scheduled} ${next.vehicle}`;
+  return <StationRow {...props} detail={`${service} to ${next.destinationName}`} status={expectedStatus(next, true)} />;
+});
