@@ -5,6 +5,9 @@ import type { PreviewProps } from './types';
 
 const USUAL_SENSOR = { width: 4, height: 3 };
 
+/** Android's prompt sends the app to the background, which remounts the preview. It must not then ask again. */
+let asking: Promise<boolean> | undefined;
+
 export default function PhonePreview({ onReport }: PreviewProps) {
   const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
   const camera = useRef<CameraRef>(null);
@@ -12,7 +15,7 @@ export default function PhonePreview({ onReport }: PreviewProps) {
   useEffect(() => {
     if (hasPermission) return;
     if (!canRequestPermission) onReport('refused');
-    else void requestPermission().then((isGranted) => (isGranted ? undefined : onReport('refused')));
+    else void (asking ??= requestPermission()).then((isGranted) => (isGranted ? undefined : onReport('refused')));
   }, [hasPermission, canRequestPermission, requestPermission, onReport]);
 
   function reportPicture() {

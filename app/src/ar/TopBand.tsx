@@ -1,0 +1,33 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '../ui/Text';
+import { palettes, space } from '../ui/theme';
+
+/** Dark enough for light text to be read over the brightest sky. */
+export const SHADE = `${palettes.dark.ground}CC`;
+
+/** The banner that no state of the view is without, under whatever else the band holds. */
+export function TopBand({ children }: { children?: ReactNode }) {
+  return (
+    <View style={{ backgroundColor: SHADE, paddingTop: useSafeAreaInsets().top }}>
+      <StatusBar style="light" />
+      {children}
+      <Text role="heading" aria-level={1} variant="detail" style={styles.banner}>
+        Estimated positions · not all trains shown · freight never shown
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    paddingHorizontal: space.s,
+    paddingVertical: 6,
+    fontSize: 12,
+    lineHeight: 16,
+    textAlign: 'center',
+    color: palettes.dark.ink,
+  },
+});

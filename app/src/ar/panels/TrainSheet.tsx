@@ -1,0 +1,37 @@
+import type { ServiceDetail } from '@train-times/core/api/service';
+import { router } from 'expo-router';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { useLiveAnswer } from '../../model/use-live-answer';
+import { CallingPoints } from '../../service/CallingPoints';
+import { RunningSummary } from '../../service/RunningSummary';
+import { servicePath } from '../../service/service-path';
+import { Button } from '../../ui/Button';
+import { LoadingRows } from '../../ui/LoadingRows';
+import { Notice } from '../../ui/Notice';
+import { space } from '../../ui/theme';
+import type { TrainWords } from '../train-words';
+import { Sheet } from './Sheet';
+
+/** A tapped train's last report and calling points. */
+export const TrainSheet = observer(function TrainSheet({ train, onClose }: { train: TrainWords; onClose: () => void }) {
+  const path = servicePath(train.serviceId);
+  const { answer: service, failure } = useLiveAnswer<ServiceDetail>(path);
+  return (
+    <Sheet title={`${train.time} to ${train.destination}`} onClose={onClose}>
+      <View style={styles.inset}>
+        {(failure || service?.stale) && (
+          <Notice glyph={WifiOff} title="Calling points are not updating" detail="Trying again." />
+        )}
+        {service && <RunningSummary service={service} />}
+      </View>
+      {service ? <CallingPoints service={service} /> : !failure && <LoadingRows label="Loading calling points" />}
+      <View style={styles.inset}>
+        <Button label="Service details" isQuiet onPress={() => router.push(path)} />
+      </View>
+    </Sheet>
+  );
+});
+
+const styles = StyleSheet.create({ inset: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.m } });

@@ -1,0 +1,23 @@
+import type { TrainPosition } from '../api/positions.ts';
+import { distanceMetres, type Place } from '../geometry/place.ts';
+import { HOUR_MS, type Instant } from '../time/instant.ts';
+
+/** A busy station has some fifty trains on their way, which would only be a row of dots along the horizon. */
+const MOST_TRAINS = 10;
+const ALWAYS_SHOWN_METRES = 1000;
+/** A train that left a minute ago matters as little as one that is this many minutes off. */
+const GONE_WEIGHT = 4;
+
+function remoteness({ call }: TrainPosition, now: Instant): number {
+  if (!call?.departsAt) return HOUR_MS;
+  const untilMs = Date.parse(call.departsAt) - now;
+  return untilMs < 0 ? -untilMs * GONE_WEIGHT : untilMs;
+}
+
+/** The trains worth a beacon, the most pressing first: those nearest their departure, and any others close by. */
+export function mostPressing(trains: readonly TrainPosition[], station: Place, now: Instant): TrainPosition[] {
+  return trains
+    .filter(({ call, status }) => status === 'cancelled' || call?.departsAt)
+    .sort((a, b) => remoteness(a, now) - remoteness(b, now))
+    .filter((train, rank) => rank < MOST_TRAINS || distanceMetres(station, train) < ALWAYS_SHOWN_METRES);
+}
