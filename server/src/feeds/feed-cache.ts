@@ -1,4 +1,4 @@
-import { HOUR_MS, type Clock, type Instant } from '@train-times/core/time/instant';
+import { HOUR_MS, SECOND_MS, type Clock, type Instant } from '@train-times/core/time/instant';
 import { LRUCache } from 'lru-cache';
 import { addAbortListener } from 'node:events';
 import type { Sourced } from '../railway/source.ts';
@@ -7,6 +7,9 @@ import { FEED_TIMEOUT_MS, NO_ANSWER_IN_TIME } from './feed.ts';
 
 /** Past this, an old answer would mislead more than it helped. */
 const MAX_STALE_MS = 2 * HOUR_MS;
+/** After this many failures in a row, loads are spaced out, so that callers cannot hammer a feed that is down. */
+const EAGER_TRIES = 10;
+const RETRY_PAUSE_MS = 5 * SECOND_MS;
 
 interface Options {
   readonly clock: Clock;
@@ -31,16 +34,18 @@ function before<T>(deadline: AbortSignal, work: Promise<T>): Promise<T> {
 
 /**
  * Remembers what a feed said. Callers who ask together share one load. When a load fails they get the last value,
- * marked stale, else `FeedUnavailable`. Failures are not remembered, so the next caller tries again.
+ * marked stale, else `FeedUnavailable`. The next caller tries again.
  */
 export class FeedCache<T> {
   private readonly options: Options;
   private readonly entries: LRUCache<string, { value: T; generatedAt: Instant }>;
+  private readonly failures: LRUCache<string, { count: number; at: Instant; error: unknown }>;
   private readonly loads = new Map<string, Promise<Sourced<T>>>();
 
   constructor(options: Options) {
     this.options = options;
     this.entries = new LRUCache({ max: options.maxEntries });
+    this.failures = new LRUCache({ max: options.maxEntries });
   }
 
   async get(key: string, { isFresh, load, deadline }: Lookup<T>): Promise<Sourced<T>> {
@@ -67,10 +72,18 @@ export class FeedCache<T> {
 
   private start(key: string, load: () => Promise<T>): Promise<Sourced<T>> {
     const generatedAt = this.options.clock.now();
+    const failure = this.failures.get(key);
+    if (failure && failure.count >= EAGER_TRIES && this.ageOf(failure.at) < RETRY_PAUSE_MS) throw failure.error;
+
     const loading = load()
       .then((value) => {
         this.entries.set(key, { value, generatedAt });
+        this.failures.delete(key);
         return { value, generatedAt, stale: false };
+      })
+      .catch((error: unknown) => {
+        this.failures.set(key, { count: (failure?.count ?? 0) + 1, at: generatedAt, error });
+        throw error;
       })
       .finally(() => this.loads.delete(key));
     this.loads.set(key, loading);

@@ -62,7 +62,7 @@ export class Boards {
 
     const pages = [first.value];
     let { stale, value: last } = first;
-    while (last.until < generatedAt + aheadMs && pages.length < MAX_PAGES_PER_BOARD) {
+    while (last.until <= generatedAt + aheadMs && pages.length < MAX_PAGES_PER_BOARD) {
       const key = `${crs} ${pages.length} ${last.isChoked ? 'plain' : 'detailed'}`;
       const query = { crs, from: last.until, feedNow: generatedAt + this.darwin.clock.now() - first.generatedAt };
       // Once the feed has failed, or the budget is short, what is remembered will have to do.
@@ -74,7 +74,7 @@ export class Boards {
     }
 
     const listing = { rows: mergeRows(pages, generatedAt + BOARD_MS), messages };
-    const isWhole = last.until >= generatedAt + aheadMs;
+    const isWhole = last.until > generatedAt + aheadMs;
     const value = isWhole ? listing : { ...listing, listedUntil: last.until };
     return stamped({ ...first, value, stale: stale || !isWhole }, generatedAt);
   }

@@ -21,6 +21,10 @@ export class Darwin {
     this.clock = clock;
   }
 
+  get hasDetails(): boolean {
+    return this.transport.details !== null;
+  }
+
   async board(operation: BoardOperation, window: Omit<BoardQuery, 'numRows'>): Promise<Board> {
     this.budget.spend();
     const timeOffset = Math.max(-MAX_WINDOW_MINUTES, Math.min(window.timeOffset, MAX_WINDOW_MINUTES - 1));

@@ -1,14 +1,14 @@
-import type { Call, Run, TimingPoint } from '@train-times/core/railway/run';
+import type { Call } from '@train-times/core/railway/run';
 import { formatServiceId, NO_CODE, type ServiceRef } from '@train-times/core/railway/service-id';
-import { isReported, knownAt, leaving, plannedAt, pointOf, reaching } from '@train-times/core/railway/timings';
+import { plannedAt, pointOf, reaching } from '@train-times/core/railway/timings';
 import { HOUR_MS, MINUTE_MS, type Instant } from '@train-times/core/time/instant';
 import type { FeedCache } from '../feed-cache.ts';
 import { FeedUnavailable, nullIfUnavailable, nullIfUnknown } from '../feed-unavailable.ts';
 import { MAX_WINDOW_MINUTES, type Darwin } from './darwin.ts';
 import { IMMINENT_REFRESH_MS } from './freshness.ts';
-import { isSameCall } from './merge.ts';
 import type { Handle, News } from './parse.ts';
 import type { Sighting, Sightings } from './sightings.ts';
+import { boardsOf, lastCrsOf, nextBoards, rowOf } from './whereabouts.ts';
 
 const MAX_CACHED_SEARCHES = 1000;
 const REACH_MS = MAX_WINDOW_MINUTES * MINUTE_MS;
@@ -25,13 +25,7 @@ export interface KnownService extends News {
 }
 
 export const knownFrom = ({ call, hasOrigin, generatedAt, darwinId, bookedAt }: Sighting): KnownService => {
-  const hasLeft = call.index === 0 && call.run.points.some(isReported);
-  return { call, hasOrigin, generatedAt, handle: hasLeft ? null : { darwinId, bookedAt } };
-};
-
-const endOf = ({ operatorCode, points }: Run) => {
-  const last = points.at(-1)!;
-  return `${operatorCode} ${last.name} ${plannedAt(reaching(last))}`;
+  return { call, hasOrigin, generatedAt, handle: pointOf(call).departure?.actual ? null : { darwinId, bookedAt } };
 };
 
 /** Looks for single trains on the boards. */
@@ -62,40 +56,35 @@ export class Finder {
     return sighted() ?? this.findAtNextCall(ref);
   }
 
-  /** Finds a known train whose Darwin id has expired. */
+  /** Finds a known train whose handle has expired. */
   async findAgain(known: Call): Promise<Sighting | null> {
-    const { run, index, serviceId } = known;
-    const now = this.darwin.clock.now();
-    const own = this.sightings.find(pointOf(known).crs!, serviceId);
-    if (own && Math.abs(now - own.seenAt) < IMMINENT_REFRESH_MS) return own;
-
-    const lastCrs = run.points.at(-1)!.crs;
-    const pick = (rows: readonly Sighting[], point: TimingPoint) =>
-      point === pointOf(known)
-        ? rows.find(({ call }) => call.serviceId === serviceId)
-        : rows.find(({ call }) => endOf(call.run) === endOf(run) && isSameCall(pointOf(call), point));
-
-    // The last call is on no departure board.
-    const boards = [pointOf(known), ...run.points.slice(index + 1, -1).filter((p) => p.crs && !p.isCancelled)];
-    const lastReportedIndex = run.points.findLastIndex(isReported);
-    const unpassed = boards.filter(
-      (point) => run.points.indexOf(point) >= lastReportedIndex && !point.departure?.actual,
-    );
-    // Where every forecast has run out, the train may still be out there, running late.
-    const due = unpassed.filter((point) => (knownAt(leaving(point)) ?? now) >= now - MINUTE_MS);
-    for (const point of due.length > 0 ? due.slice(0, 2) : unpassed.slice(-1)) {
-      const row = pick(await this.search(point.crs!, Math.max(plannedAt(reaching(point)), now), lastCrs), point);
-      if (row) return row;
-    }
-
-    const passed = boards.find((point) => plannedAt(reaching(point)) > now - REACH_MS);
-    if (!passed) return null;
-    return pick(await this.lookBack(passed.crs!, plannedAt(reaching(passed)), lastCrs), passed) ?? null;
+    const own = this.sightings.find(pointOf(known).crs!, known.serviceId);
+    if (own && Math.abs(this.darwin.clock.now() - own.seenAt) < IMMINENT_REFRESH_MS) return own;
+    // A row ahead of the train has no reports of its own. It is the better find only for the details that it leads to.
+    if (this.darwin.hasDetails) return (await this.findAhead(known)) ?? this.findBehind(known);
+    return (await this.findBehind(known)) ?? this.findAhead(known);
   }
 
   /** Trains that have left since `from`. Not every key may look back, so a refusal is as good as none. */
   async lookBack(crs: string, from: Instant, toCrs: string | null): Promise<Sighting[]> {
     return (await this.search(crs, from, toCrs).catch(nullIfUnavailable)) ?? [];
+  }
+
+  private async findAhead(known: Call): Promise<Sighting | null> {
+    const now = this.darwin.clock.now();
+    for (const point of nextBoards(known, now)) {
+      const rows = await this.search(point.crs!, Math.max(plannedAt(reaching(point)), now), lastCrsOf(known));
+      const row = rowOf(known, point, rows);
+      if (row) return row;
+    }
+    return null;
+  }
+
+  private async findBehind(known: Call): Promise<Sighting | null> {
+    const earliest = this.darwin.clock.now() - REACH_MS;
+    const point = boardsOf(known).find((each) => plannedAt(reaching(each)) > earliest);
+    if (!point) return null;
+    return rowOf(known, point, await this.lookBack(point.crs!, plannedAt(reaching(point)), lastCrsOf(known)));
   }
 
   /** A row does not say where its train has been, so each likely one is asked. */

@@ -38,8 +38,9 @@ export class Follower {
   }
 
   async open(ref: ServiceRef): Promise<Sourced<Followed> | null> {
-    const start = this.followed.last(formatServiceId(ref))?.value ?? (await this.finder.find(ref));
-    return start && this.follow(start, IMMINENT_REFRESH_MS);
+    const last = this.followed.last(formatServiceId(ref))?.value;
+    const start = last ?? (await this.finder.find(ref));
+    return start && this.follow(start, last?.lacksDetails ? 0 : IMMINENT_REFRESH_MS);
   }
 
   /** The service, no older than `maxAgeMs` if the feed allows. `start` is what is known if it is new to us. */

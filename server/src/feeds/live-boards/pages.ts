@@ -48,7 +48,8 @@ export async function fetchDetailedPage(darwin: Darwin, query: PageQuery): Promi
   const timeOffset = offsetFor(query);
   const board = await darwin.board('GetDepBoardWithDetails', { crs, timeOffset, timeWindow: MAX_WINDOW_MINUTES });
   const start = board.generatedAt + timeOffset * MINUTE_MS;
-  const whole = { ...board, from, until: Math.max(from, start + MAX_WINDOW_MINUTES * MINUTE_MS), isChoked: false };
+  const end = start + MAX_WINDOW_MINUTES * MINUTE_MS;
+  const whole = { ...board, from, until: Math.max(from, end + 1), isChoked: false };
   if (board.sentCount < LOWEST_ROW_CAP) return whole;
 
   const isChoked = board.rows.filter(({ bookedAt }) => bookedAt > Math.max(from, start)).length < LEAST_PROGRESS_ROWS;

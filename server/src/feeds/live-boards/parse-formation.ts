@@ -1,41 +1,22 @@
 import type { Formation } from '@train-times/core/api/service';
-import type { WireCoach, WireService } from './wire.ts';
+import { coachFittings, darwinFormation, type Coach } from '../darwin-formation.ts';
+import { wireFormation, type WireService } from './wire.ts';
 
-const oneOf = <T extends string>(words: readonly T[], text: string | null | undefined) =>
-  words.find((word) => word === text?.toLowerCase()) ?? null;
-
-function parseCoach({
-  number,
-  coachClass,
-  toilet,
-  loading,
-  loadingSpecified,
-}: WireCoach): Formation['coaches'][number] {
-  return {
+function parseCoaches(formation: WireService['formation']): Coach[] {
+  return (formation?.coaches ?? []).map(({ number, coachClass, toilet, loading, loadingSpecified }) => ({
     label: number ?? '',
-    seating: oneOf(['first', 'standard', 'mixed'], coachClass),
-    toilet: toilet?.status === 'NotInService' ? null : oneOf(['standard', 'accessible'], toilet?.Value),
+    ...coachFittings(coachClass, toilet?.Value, toilet?.status),
     loadingPercent: loadingSpecified ? loading : null,
-  };
+  }));
 }
 
-/** The live boards know a train's coaches and nothing else of its make-up. */
-export function parseFormation({ length, formation, isReverseFormation }: WireService): Formation | null {
-  const coaches = formation?.coaches.map(parseCoach) ?? [];
-  const carriages = length || coaches.length;
-  if (carriages === 0) return null;
-  if (isReverseFormation) coaches.reverse();
-  return {
-    carriages,
-    // Darwin can list sixteen coaches for a train of eight, with no sign of which are running.
-    coaches: coaches.length === carriages ? coaches : [],
-    category: null,
-    powerType: null,
-    timingLoad: null,
-    maxSpeedMph: null,
-    seatingClasses: [],
-    reservations: null,
-    catering: null,
-    operatingChars: [],
-  };
+export function parseFormation(service: WireService): Formation | null {
+  const here = parseCoaches(service.formation);
+  const earlierCalls = service.previousCallingPoints[0]?.callingPoint ?? [];
+  const earlier = earlierCalls.map(({ formation }) => parseCoaches(wireFormation.parse(formation)));
+  // Loading is measured as a train leaves a station, so until it has left this one the last measure stands.
+  const measured = [...earlier, here].findLast(
+    (coaches) => coaches.length === here.length && coaches.some(({ loadingPercent }) => loadingPercent !== null),
+  );
+  return darwinFormation(service.length, measured ?? here, service.isReverseFormation);
 }

@@ -32,6 +32,8 @@ const callingPoint = z.object({
   isCancelled: flag,
   length: carriages,
   detachFront: flag,
+  // Most of a board's bulk, and seldom needed, so it is read on demand.
+  formation: z.unknown().optional(),
   cancelReason: text,
   delayReason: text,
 });
@@ -52,7 +54,11 @@ const coach = z.object({
   loading: z.coerce.number().min(0).max(100).nullable().default(null).catch(null),
   loadingSpecified: z.boolean().default(true),
 });
-export type WireCoach = z.infer<typeof coach>;
+
+export const wireFormation = z
+  .object({ coaches: listOf(coach) })
+  .nullish()
+  .catch(null);
 
 /** What a board's row and a service's details have in common. */
 const service = z.object({
@@ -71,10 +77,7 @@ const service = z.object({
   cancelReason: text,
   delayReason: text,
   isReverseFormation: flag,
-  formation: z
-    .object({ coaches: listOf(coach) })
-    .nullish()
-    .catch(null),
+  formation: wireFormation,
   destination: listOf(location),
   currentDestinations: listOf(location),
   previousCallingPoints: listOf(callingList),

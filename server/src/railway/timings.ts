@@ -1,1 +1,0 @@
-export * from '@train-times/core/railway/timings';
