@@ -13,7 +13,7 @@ export interface KafkaSettings {
 
 type KafkaRecord = Message<string, string | undefined, string, string>;
 
-const MAX_BATCH = 5000;
+export const MAX_BATCH = 5000;
 /** How long the group waits for a server that has died before its successor is given the topic. */
 const SESSION_TIMEOUT_MS = 10_000;
 

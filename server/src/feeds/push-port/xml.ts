@@ -2,8 +2,10 @@ import { SaxesParser } from 'saxes';
 import { MAX_DEPTH, WRAPPERS, type Element } from './element.ts';
 import type { XmlText } from './feed.ts';
 
+/** A snapshot is many documents end to end. Without their declarations, they make one well-formed fragment. */
+const DECLARATIONS = /<\?xml\s[^<>]*>/g;
+
 function createParser(found: Element[]) {
-  // As a fragment, because a snapshot is many documents end to end.
   const parser = new SaxesParser({ fragment: true, xmlns: false });
   const open: Element[] = [];
   const addText = (text: string) => open.at(-1)?.children.push(text);
@@ -20,16 +22,12 @@ function createParser(found: Element[]) {
   });
   parser.on('text', addText);
   parser.on('cdata', addText);
-  parser.on('error', (error) => {
-    // Each of those documents may have a declaration of its own.
-    if (!error.message.includes('XML declaration must be at the start')) throw error;
-  });
   return parser;
 }
 
 export function parseXml(text: string): Element[] {
   const found: Element[] = [];
-  createParser(found).write(text).close();
+  createParser(found).write(text.replace(DECLARATIONS, '')).close();
   return found;
 }
 
@@ -37,9 +35,13 @@ export function parseXml(text: string): Element[] {
 export async function* streamXml(text: XmlText): AsyncGenerator<Element, undefined> {
   const found: Element[] = [];
   const parser = createParser(found);
+  let unfinished = '';
   for await (const piece of text) {
-    parser.write(piece);
+    const soFar = unfinished + piece;
+    const end = soFar.lastIndexOf('>') + 1;
+    parser.write(soFar.slice(0, end).replace(DECLARATIONS, ''));
+    unfinished = soFar.slice(end);
     yield* found.splice(0);
   }
-  parser.close();
+  parser.write(unfinished).close();
 }

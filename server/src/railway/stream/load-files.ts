@@ -7,7 +7,7 @@ import { streamXml } from '../../feeds/push-port/xml.ts';
 import type { Change } from './draft.ts';
 import { eachInSlices } from './pace.ts';
 import type { StreamState } from './state.ts';
-import { FROM_TIMETABLE, hasNewsBefore, withoutNewsBefore, type Train } from './train.ts';
+import { FROM_TIMETABLE, hasNewsBefore, withoutNewsBefore, withUpdate, type Train } from './train.ts';
 
 /** Few enough that live messages never wait long behind a national file. */
 const ITEMS_PER_CHANGE = 250;
@@ -73,14 +73,25 @@ export async function loadSnapshot(text: XmlText, state: StreamState, change: Ch
   await using items = streamXml(text);
   const takenAt = readSentAt((await items.next()).value);
   const names = new Set<string>();
-  await addAll(items, takenAt, change, ({ name }) => names.add(name));
+  const listed = new Set<string | undefined>();
+  await addAll(items, takenAt, change, ({ name, attributes }) => {
+    names.add(name);
+    listed.add(attributes.rid);
+  });
   if (!names.has('sR')) throw new Error('The snapshot is empty');
 
-  const isOutdated = (train: Train) => train.schedule?.sentAt === takenAt && hasNewsBefore(train, takenAt);
-  await change((draft) => {
-    for (const { rid } of state.trainsDuring(ALWAYS).filter(isOutdated)) {
-      draft.editTrain(rid, (train) => withoutNewsBefore(train, takenAt));
-    }
+  // A snapshot leaves out the trains that have finished, whose deactivations may be among the messages lost.
+  const hasFinished = ({ schedule, running }: Train) =>
+    schedule!.endsAt < takenAt && running && running.sentAt < takenAt;
+  await change(async (draft) => {
+    await eachInSlices(state.trainsDuring(ALWAYS), (train) => {
+      const { rid, activity } = train;
+      if (listed.has(rid) && hasNewsBefore(train, takenAt)) {
+        draft.editTrain(rid, () => withoutNewsBefore(train, takenAt));
+      } else if (!listed.has(rid) && activity?.isActive && hasFinished(train)) {
+        draft.editTrain(rid, () => withUpdate(train, { type: 'deactivated', rid }, takenAt));
+      }
+    });
     draft.forgetNoticesBefore(takenAt);
     draft.status.wholeAt = Math.max(takenAt, draft.status.wholeAt);
   });

@@ -108,7 +108,9 @@ export class StreamSource implements RailSource {
       const earlier = this.services.of(this.state.train(main.rid));
       if (!earlier) return [];
       const stops = earlier.train.stops.slice(0, stopIndexOf(earlier.train, main) + 1);
-      return earlier.callAt(stops.findLastIndex(({ point }) => point.kind === 'call')) ?? [];
+      const call = earlier.callAt(stops.findLastIndex(({ point }) => point.kind === 'call'));
+      // An id made at a terminus says little, and two trains can share it.
+      return call ? { ...call, serviceId: (earlier.firstCall() ?? call).serviceId } : [];
     })[0];
   }
 
