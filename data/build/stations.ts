@@ -2,21 +2,10 @@ import { crc32 } from 'node:zlib';
 import type { Station } from '@train-times/core/api/stations';
 import { distanceMetres } from '@train-times/core/geometry/place';
 import * as z from 'zod';
+import { stationName } from './names.ts';
 import { decimal, type Sources } from './sources.ts';
 import { toMetre } from './table-format.ts';
 import type { SourceLine } from './underground-source.ts';
-
-/** Where a source's name is not the one on the signs. */
-const NAMES: Readonly<Record<string, string>> = {
-  HAF: 'Heathrow Terminal 4',
-  HWV: 'Heathrow Terminal 5',
-  HXX: 'Heathrow Terminals 2 & 3',
-  '940GZZLUERC': 'Edgware Road (Circle)',
-  '940GZZLUHSC': 'Hammersmith (H&C)',
-  '940GZZLUHSD': 'Hammersmith (District & Piccadilly)',
-  '940GZZLUPAH': 'Paddington (H&C)',
-  '940GZZLUSBC': "Shepherd's Bush",
-};
 
 /** Namesakes further apart than this are separate stations, as the two Bethnal Greens are. */
 const SAME_SITE_METRES = 350;
@@ -63,7 +52,7 @@ function newStation(
   type: Station['type'],
   { id, name, lat, lon }: Pick<Station, 'id' | 'name' | 'lat' | 'lon'>,
 ): Station {
-  return { id, name: NAMES[id] ?? name, type, lat, lon, lines: [], interchanges: [] };
+  return { id, name: stationName(id, name), type, lat, lon, lines: [], interchanges: [] };
 }
 
 function undergroundStations(lines: readonly SourceLine[]): Station[] {

@@ -1,5 +1,6 @@
 import { distanceMetres, type Place } from '@train-times/core/geometry/place';
 import * as z from 'zod';
+import { pointName } from './names.ts';
 import type { NaptanStop } from './naptan.ts';
 import { decimal, type Sources } from './sources.ts';
 import { toMetre } from './table-format.ts';
@@ -24,7 +25,7 @@ const PLACED_WITH: Readonly<Record<string, string>> = {
 const surveyedPoint = z.object({ tiploc: z.string(), lat: decimal, lon: decimal });
 const planningLocation = z
   .tuple([z.literal('LOC'), z.string(), z.string(), z.string()], z.string())
-  .transform(([, , tiploc, name]) => [tiploc, name.trim()] as const);
+  .transform(([, , tiploc, name]) => [tiploc, pointName(name)] as const);
 
 export function buildTimingPoints(sources: Sources, stops: readonly NaptanStop[]) {
   const surveyed = sources.csv('tiplocs/tiploc-points.csv', surveyedPoint);

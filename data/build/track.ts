@@ -49,7 +49,7 @@ export function checkFollows(sections: readonly Line[], surveyed: readonly Line[
   const index = indexLines(sections);
   const stray = surveyed.flat().find((place) => index.near(place, FURTHEST_FROM_SOURCE_METRES).length === 0);
   if (stray) {
-    throw new Error(
+    throw new SourceError(
       `The track is over ${FURTHEST_FROM_SOURCE_METRES} m from its source at ${stray.lat}, ${stray.lon}.`,
     );
   }

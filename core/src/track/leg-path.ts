@@ -1,41 +1,45 @@
-import type { Path } from '../geometry/path.ts';
+import { pathThrough, type Path } from '../geometry/path.ts';
 import type { Leg } from './leg-search.ts';
-import type { Way } from './network.ts';
-
-/** A vertex this close to a leg's end would give the train a bearing made of rounding errors. */
-const SHORTEST_SEGMENT_METRES = 0.01;
+import type { Way } from './ways.ts';
 
 /** The line on the ground that a leg follows. Distances come from the ways, so none is measured again. */
 export function pathOfLeg(leg: Leg, allWays: readonly Way[]): Path {
-  const {
-    to,
-    from: { berth: from },
-  } = leg;
+  const from = leg.from.berth;
+  const { to } = leg;
   const ways = waysOfLeg(leg, allWays);
-  const lats = [from.lat];
-  const lons = [from.lon];
-  const metres = [0];
-  let metresAtWayStart = -from.alongMetres;
-  let count = 1;
-  let vertex = from.nextVertex;
-  if (from.way.path.metres[vertex]! - from.alongMetres < SHORTEST_SEGMENT_METRES) vertex++;
-  for (let i = 0; i < ways.length; i++, vertex = 1) {
-    const { lats: wayLats, lons: wayLons, metres: wayMetres } = ways[i]!.path;
-    const isLast = i === ways.length - 1;
-    for (const end = isLast ? to.nextVertex : wayLats.length; vertex < end; vertex++, count++) {
-      lats[count] = wayLats[vertex]!;
-      lons[count] = wayLons[vertex]!;
-      metres[count] = metresAtWayStart + wayMetres[vertex]!;
-    }
-    if (!isLast) metresAtWayStart += ways[i]!.lengthMetres;
-  }
+  const last = ways.length - 1;
+  if (last === 0 && from.alongMetres === to.alongMetres) return pathThrough([from]);
 
-  const totalMetres = metresAtWayStart + to.alongMetres;
-  const last = totalMetres - metres[metres.length - 1]! < SHORTEST_SEGMENT_METRES ? metres.length - 1 : metres.length;
-  lats[last] = to.lat;
-  lons[last] = to.lon;
-  metres[last] = last > 0 ? totalMetres : 0;
-  return { lats, lons, metres };
+  // The engine slices and joins whole runs of vertices far faster than a loop copies them.
+  const runs = { lats: [] as number[][], lons: [] as number[][], metres: [] as number[][] };
+  let metresAtWayStart = -from.alongMetres;
+  for (let i = 0; i <= last; i++) {
+    const { path, lengthMetres } = ways[i]!;
+    const start = i === 0 ? from.vertexBehind : 1;
+    const end = i === last ? to.vertexAhead + 1 : path.lats.length;
+    runs.lats.push(path.lats.slice(start, end));
+    runs.lons.push(path.lons.slice(start, end));
+    runs.metres.push(raise(path.metres.slice(start, end), metresAtWayStart));
+    if (i < last) metresAtWayStart += lengthMetres;
+  }
+  return {
+    lats: joinBetween(from.lat, runs.lats, to.lat),
+    lons: joinBetween(from.lon, runs.lons, to.lon),
+    metres: joinBetween(0, runs.metres, metresAtWayStart + to.alongMetres),
+  };
+}
+
+/** The runs reach to a vertex outside each end of the leg, which gives its place to the end itself. */
+function joinBetween(first: number, runs: number[][], last: number): number[] {
+  const series = runs.length === 1 ? runs[0]! : runs.shift()!.concat(...runs);
+  series[0] = first;
+  series[series.length - 1] = last;
+  return series;
+}
+
+function raise(series: number[], amount: number): number[] {
+  for (let i = series.length - 1; i >= 0; i--) series[i]! += amount;
+  return series;
 }
 
 function waysOfLeg({ toHub, fromHub }: Leg, allWays: readonly Way[]): Way[] {

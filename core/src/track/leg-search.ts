@@ -27,7 +27,7 @@ export function cheapest(stands: readonly Stand[]): Stand | undefined {
   return best;
 }
 
-/** Carries a train from one site to the next. Loops are indexed, which is twice as fast where there is no JIT. */
+/** Carries a train from one site to the next. Loops are indexed because iterators are slow without a JIT. */
 export class LegSearch {
   private readonly labels: HubLabels;
   // The cheapest way found from the current site to each hub.
@@ -45,19 +45,16 @@ export class LegSearch {
   /** The cheapest stand at each berth. If none can be reached, the train starts afresh from all of them. */
   advance(stands: readonly Stand[], berths: readonly Berth[]): Stand[] {
     const start = cheapest(stands);
-    if (start && berths[0]) {
-      const likelyCost =
-        start.cost +
-        Math.ceil(distanceMetres(start.berth, berths[0]) * USUAL_WINDING) +
-        berths[0].offsetCost +
-        REVERSING_AT_CALL_COST;
-      // Hubs close by usually settle it. If not, what they gave bounds a second look.
-      let reached = this.reach(stands, berths, start.cost, likelyCost);
-      const dearestCost = reached.reduce((most, { cost }) => (cost > most ? cost : most), 0);
-      if (dearestCost > likelyCost) reached = this.reach(stands, berths, start.cost, dearestCost);
-      if (reached[0]!.leg) return reached;
-    }
-    return berths.map((berth) => ({ berth, cost: berth.offsetCost, leg: null }));
+    const closest = berths[0];
+    if (!start || !closest) return startingAt(berths);
+
+    // Hubs close by usually settle it. If they do not, what they gave limits a second look.
+    const likelyMetres = Math.ceil(distanceMetres(start.berth, closest) * USUAL_WINDING);
+    const likelyCost = start.cost + likelyMetres + closest.offsetCost + REVERSING_AT_CALL_COST;
+    const nearby = this.reach(stands, berths, start.cost, likelyCost);
+    const dearestCost = nearby.reduce((most, { cost }) => Math.max(most, cost), 0);
+    const reached = dearestCost > likelyCost ? this.reach(stands, berths, start.cost, dearestCost) : nearby;
+    return reached[0]!.leg ? reached : startingAt(berths);
   }
 
   /** Exact for every stand that costs no more than the limit. */
@@ -104,6 +101,11 @@ export class LegSearch {
   }
 }
 
+function startingAt(berths: readonly Berth[]): Stand[] {
+  return berths.map((berth) => ({ berth, cost: berth.offsetCost, leg: null }));
+}
+
+/** Only turning round takes a train to a berth that is behind it on its own way. */
 function isBeyond(berth: Berth, other: Berth): boolean {
   return berth.way === other.way && berth.alongMetres > other.alongMetres;
 }

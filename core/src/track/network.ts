@@ -18,8 +18,9 @@ export interface Berth extends Place {
   readonly id: number;
   readonly way: Way;
   readonly alongMetres: number;
-  /** The index of the first vertex of the way's path beyond it. */
-  readonly nextVertex: number;
+  /** Indexes in the way's path. They are the same if it is on a vertex. */
+  readonly vertexBehind: number;
+  readonly vertexAhead: number;
   /** Negative if it comes before the middle of its way. */
   readonly costFromMiddle: number;
   /** For its distance from the place. */
@@ -80,13 +81,15 @@ export class TrackNetwork {
   }
 
   private newBerth({ lat, lon, offsetMetres }: Snap, way: Way, alongMetres: number): Berth {
+    const segment = intervalAt(way.path.metres, alongMetres);
     return {
       id: this.berthCount++,
       lat,
       lon,
       way,
       alongMetres,
-      nextVertex: intervalAt(way.path.metres, alongMetres) + 1,
+      vertexBehind: alongMetres < way.path.metres[segment + 1]! ? segment : segment + 1,
+      vertexAhead: alongMetres > way.path.metres[segment]! ? segment + 1 : segment,
       costFromMiddle: Math.round(alongMetres) - Math.ceil(way.lengthMetres / 2),
       offsetCost: Math.round(offsetMetres * OFFSET_COST),
     };

@@ -6,13 +6,15 @@ import { cheapest, LegSearch, type Leg, type Stand } from './leg-search.ts';
 import type { TrackNetwork } from './network.ts';
 
 const CACHED_LEGS = 40_000;
+/** A thousand times as many berths as the country has. Two ids then make one exact number. */
+const BERTH_IDS = 2 ** 26;
 
 /** Finds the rails that a train follows through a series of places. */
 export class TrackRouter {
   private readonly network: TrackNetwork;
   private readonly search: LegSearch;
   /** A day's trains share a few thousand legs, so each is drawn and held in memory once. */
-  private readonly paths = new LRUCache<string, Path>({ max: CACHED_LEGS });
+  private readonly paths = new LRUCache<number, Path>({ max: CACHED_LEGS });
 
   constructor(network: TrackNetwork) {
     this.network = network;
@@ -37,7 +39,7 @@ export class TrackRouter {
   }
 
   private pathOf(leg: Leg): Path {
-    const key = `${leg.from.berth.id} ${leg.to.id}`;
+    const key = leg.from.berth.id * BERTH_IDS + leg.to.id;
     let path = this.paths.get(key);
     if (!path) this.paths.set(key, (path = pathOfLeg(leg, this.network.ways)));
     return path;

@@ -3,6 +3,9 @@ import { boundsAround, type Bounds } from '../geometry/bounds.ts';
 import { slicePath, type Path } from '../geometry/path.ts';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Place } from '../geometry/place.ts';
 
+/** Boxing each segment alone makes the index much slower to build and no quicker to search. */
+const SEGMENTS_PER_BOX = 12;
+
 /** The point of one line that is closest to a place. */
 export interface Snap extends Place {
   /** The line's index in `paths`. */
@@ -14,7 +17,7 @@ export interface Snap extends Place {
 /** Lines on the ground, found by where they are. */
 export class TrackLines {
   readonly paths: readonly Path[];
-  private index: SegmentIndex | null = null;
+  private index: RunIndex | null = null;
 
   constructor(paths: readonly Path[]) {
     this.paths = paths;
@@ -52,12 +55,16 @@ export class TrackLines {
 
   private segmentsByLine({ south, west, north, east }: Bounds): Map<number, number[]> {
     // Built on first use: drawing every line needs no index.
-    const { boxes, lines, segments } = (this.index ??= indexSegments(this.paths));
+    const { boxes, runs } = (this.index ??= indexRuns(this.paths));
     const found = new Map<number, number[]>();
     for (const box of boxes.search(west, south, east, north)) {
-      const ofLine = found.get(lines[box]!) ?? [];
-      ofLine.push(segments[box]!);
-      found.set(lines[box]!, ofLine);
+      const { line, first, last } = runs[box]!;
+      const { lats, lons } = this.paths[line]!;
+      const segments = found.get(line) ?? [];
+      for (let i = first; i < last; i++) {
+        if (spans(lats[i]!, lats[i + 1]!, south, north) && spans(lons[i]!, lons[i + 1]!, west, east)) segments.push(i);
+      }
+      if (segments.length > 0) found.set(line, segments);
     }
     return found;
   }
@@ -65,28 +72,28 @@ export class TrackLines {
 
 const byOffset = (a: Snap, b: Snap) => a.offsetMetres - b.offsetMetres;
 
-/** A box around every segment, with the line that it belongs to and its number in that line. */
-interface SegmentIndex {
+const spans = (a: number, b: number, low: number, high: number) => (a >= low || b >= low) && (a <= high || b <= high);
+
+/** Box `i` is around the vertices of `runs[i]`. */
+interface RunIndex {
   readonly boxes: Flatbush;
-  readonly lines: Uint32Array;
-  readonly segments: Uint32Array;
+  readonly runs: readonly { line: number; first: number; last: number }[];
 }
 
-function indexSegments(paths: readonly Path[]): SegmentIndex {
-  const count = paths.reduce((sum, path) => sum + path.lats.length - 1, 0);
-  const index = { boxes: new Flatbush(count), lines: new Uint32Array(count), segments: new Uint32Array(count) };
-  paths.forEach(({ lats, lons }, line) => {
-    for (let i = 0; i < lats.length - 1; i++) {
-      const box = index.boxes.add(
-        Math.min(lons[i]!, lons[i + 1]!),
-        Math.min(lats[i]!, lats[i + 1]!),
-        Math.max(lons[i]!, lons[i + 1]!),
-        Math.max(lats[i]!, lats[i + 1]!),
-      );
-      index.lines[box] = line;
-      index.segments[box] = i;
-    }
-  });
-  index.boxes.finish();
-  return index;
+function indexRuns(paths: readonly Path[]): RunIndex {
+  const runs = paths.flatMap(({ lats }, line) =>
+    Array.from({ length: Math.ceil(lats.length / SEGMENTS_PER_BOX) }, (_, i) => ({
+      line,
+      first: i * SEGMENTS_PER_BOX,
+      last: Math.min((i + 1) * SEGMENTS_PER_BOX, lats.length - 1),
+    })),
+  );
+  const boxes = new Flatbush(runs.length);
+  for (const { line, first, last } of runs) {
+    const lats = paths[line]!.lats.slice(first, last + 1);
+    const lons = paths[line]!.lons.slice(first, last + 1);
+    boxes.add(Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats));
+  }
+  boxes.finish();
+  return { boxes, runs };
 }
