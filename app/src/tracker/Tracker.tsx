@@ -1,0 +1,68 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import { Suspense, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppModel } from '../model/app-model';
+import { useWatch } from '../model/use-watch';
+import { lazyWithSkia } from '../platform/skia/lazy-with-skia';
+import { space } from '../ui/theme';
+import { useCamera } from './camera/use-camera';
+import { useMapColours } from './map-colours';
+import { MapControls } from './MapControls';
+import { MapHeader } from './MapHeader';
+import { ScaleBar } from './ScaleBar';
+import { Selection } from './Selection';
+import { TrackerStore } from './tracker-store';
+import { TrainList } from './TrainList';
+
+const MapCanvas = lazyWithSkia(() => import('./MapCanvas'));
+
+export default observer(function Tracker() {
+  const model = useAppModel();
+  const isMotionReduced = useReducedMotion();
+  const [store] = useState(() => new TrackerStore(model, isMotionReduced));
+  useEffect(() => store.connect(), [store]);
+  useWatch(store.live);
+  const { rig, onLayout } = useCamera(store);
+  useServiceLink(store);
+
+  return (
+    <View onLayout={onLayout} style={[styles.screen, { backgroundColor: useMapColours().land }]}>
+      <Suspense>
+        <MapCanvas store={store} rig={rig} />
+      </Suspense>
+      <View style={[styles.overlay, { marginTop: useSafeAreaInsets().top }]}>
+        <MapHeader store={store} />
+        <View style={styles.instruments}>
+          <ScaleBar viewport={rig.viewport} />
+          <MapControls store={store} rig={rig} />
+        </View>
+        {store.isListOpen ? <TrainList store={store} /> : <Selection store={store} />}
+      </View>
+    </View>
+  );
+});
+
+/** Obeys `/map?service=ID`, then drops it from the address so that the same link works a second time. */
+function useServiceLink(store: TrackerStore): void {
+  const [serviceId] = [useLocalSearchParams().service].flat();
+  useEffect(() => {
+    if (!serviceId) return;
+    store.track(serviceId);
+    router.setParams({ service: undefined });
+  }, [store, serviceId]);
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  overlay: { flex: 1, gap: space.s, padding: space.m, pointerEvents: 'box-none' },
+  instruments: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+});

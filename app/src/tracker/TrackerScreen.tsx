@@ -1,0 +1,12 @@
+import { lazy, Suspense } from 'react';
+
+const Tracker = lazy(() => import('./Tracker'));
+
+/** The map's code and geography load only when it is first opened. */
+export function TrackerScreen() {
+  return (
+    <Suspense>
+      <Tracker />
+    </Suspense>
+  );
+}
