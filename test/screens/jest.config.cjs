@@ -11,7 +11,11 @@ module.exports = {
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform: 'ios' } },
+      {
+        presets: ['babel-preset-expo'],
+        plugins: ['dynamic-import-node'],
+        caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+      },
     ],
     '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }],
   },

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DemoControls } from '../demo-controls';
 import { viewpointAt } from './viewpoint';
 
-const SUGGESTED_IDS = ['CLJ', 'ECR', 'KGX', 'RHD', 'YRK', '940GZZLUOXC'];
+const SUGGESTED_IDS = ['ECR', 'KGX', 'LEW', 'RHD', 'YRK', '940GZZLUOXC'];
 const suggestions = stationTable.stations.filter(({ id }) => SUGGESTED_IDS.includes(id));
 const search = new StationSearch(stationTable.stations);
 

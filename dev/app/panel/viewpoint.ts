@@ -4,8 +4,8 @@ import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@train-times/core/geometr
 import { loadTrackLines } from '@train-times/data/track-lines';
 
 const SNAP_METRES = 300;
-const STAND_BACK_METRES = 70;
-const OFF_THE_LINE_DEG = 12;
+const STAND_BACK_METRES = 90;
+const OFF_THE_LINE_DEG = 3.5;
 
 /** Somewhere to stand at a station, and a way to face, that put its line in view. */
 export function viewpointAt(station: Station) {
