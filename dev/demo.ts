@@ -1,15 +1,19 @@
-import type { Clock } from '@train-times/core/time/instant';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { healthAnswer } from '@train-times/core/api/health';
+import { SECOND_MS, type Clock } from '@train-times/core/time/instant';
 import { connectDatabase } from '@train-times/server/database/connect';
 import { migrate } from '@train-times/server/database/migrate';
 import { createServer } from '@train-times/server/server';
 import { readSettings } from '@train-times/server/settings';
 import { pino } from 'pino';
 import { startFeeds, type DemoFeeds } from './feeds/feeds.ts';
-import { DemoPushPort } from './feeds/push-port/push-port.ts';
+import { DemoPushPort, NEWS_INTERVAL_MS } from './feeds/push-port/push-port.ts';
 import { loadDemoRailway } from './railway/railway.ts';
 
 /** The stand-ins have no quota, so the server need not ration its calls. */
 const DEMO_SETTINGS = { LOG_LEVEL: 'error', RAIL_CALLS_PER_MONTH: '1000000000' };
+
+const HEALTH_POLL_MS = 50;
 
 export interface DemoOptions {
   readonly clock: Clock;
@@ -27,7 +31,18 @@ export interface Demo {
   readonly url: string;
   readonly feeds: DemoFeeds;
   readonly pushPort: DemoPushPort;
+  /** Waits until the stream is complete and level with the clock. Until then the live boards answer. */
+  whenStreaming(): Promise<void>;
   close(): Promise<void>;
+}
+
+async function whenStreaming(url: string): Promise<void> {
+  for (;;) {
+    const { feeds } = healthAnswer.parse(await (await fetch(`${url}/health`)).json());
+    const { state, ageSeconds } = feeds.PUSH_PORT!;
+    if (state === 'ok' && ageSeconds! * SECOND_MS < NEWS_INTERVAL_MS) return;
+    await sleep(HEALTH_POLL_MS);
+  }
 }
 
 /** Starts the real server on the stand-in feeds. It never reads the environment, so it cannot reach a real feed. */
@@ -40,11 +55,13 @@ export async function startDemo({ clock, databaseUrl, port = 0, stream = true, e
   const db = connectDatabase(settings.databaseUrl, log);
   await migrate(db);
   const server = await createServer({ settings, clock, db, log, ...(stream && { pushPort }) });
+  const url = await server.listen({ host: settings.host, port });
 
   return {
-    url: await server.listen({ host: settings.host, port }),
+    url,
     feeds,
     pushPort,
+    whenStreaming: () => whenStreaming(url),
     async close() {
       // The feeds go first, so that no request is left waiting on one that hangs.
       await feeds.close();

@@ -64,6 +64,12 @@ describe('the Marketplace', () => {
     expect(await board('GetDepartureBoard/ECR?filterCrs=INV')).not.toHaveProperty('trainServices');
   });
 
+  test('tells apart the two calls of a loop train', async () => {
+    const all = await rows('GetDepartureBoard/VXH?numRows=150');
+    expect(all.some(({ isCircularRoute }) => isCircularRoute)).toBe(true);
+    expect(new Set(all.map(({ serviceID }) => serviceID)).size).toBe(all.length);
+  });
+
   test('gives a train a new id at each station, which lasts until two minutes after it leaves', async () => {
     const [atCroydon] = await rows('GetDepartureBoard/ECR?filterCrs=UCK');
     const atOxted = (await rows('GetDepartureBoard/OXT?filterCrs=UCK')).find(({ std }) => std > atCroydon.std);

@@ -14,7 +14,7 @@ export function mishapOf({ service, hour }: Train): Mishap | null {
   const cause = pick(CAUSES.slice(0, -1), service.index, hour, 2);
   const minutes = 3 + Math.floor(chance(service.index, hour, 3) ** 3 * 20);
   if (roll < 0.015) return { kind: 'cancelled', cause };
-  if (roll < 0.03) return { kind: 'held', at, minutes: Math.min(minutes + 4, 14), cause };
+  if (roll < 0.03) return { kind: 'held', at, minutes: Math.min(minutes + 4, 12), cause };
   if (roll < 0.06) return { kind: 'startsLate', minutes, cause };
   if (roll < 0.09) return { kind: 'changesPlatform', at };
   return { kind: 'slowed', at, minutes, cause };

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@train-times/core/time/instant';
-import type { Service, Stop } from './model.ts';
+import type { Service } from './model.ts';
 import { metresFromLondon } from './running-times.ts';
 
 /** By station, or by station and operator. With a stroke: towards London, then away from it. */
@@ -43,7 +43,7 @@ function minutesHeld(fromMs: number, toMs: number): bigint {
 export function allotPlatforms(services: readonly Service[]): void {
   const taken = new Map<string, bigint>();
   const allot = (service: Service, index: number, untilMs: number) => {
-    const stop: Stop = service.stops[index]!;
+    const stop = service.stops[index]!;
     const needed = minutesHeld(stop.arrivalMs ?? untilMs, untilMs);
     const takenAt = (platform: string) => taken.get(stop.location.tiploc + platform) ?? 0n;
     const choices = platformChoices(service, index);

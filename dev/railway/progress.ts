@@ -40,6 +40,8 @@ export interface StopProgress {
 export interface Progress {
   readonly train: Train;
   readonly stops: readonly StopProgress[];
+  /** False while the timetable is all that is known. */
+  readonly hasNews: boolean;
   readonly delayCause: Cause | null;
   readonly cancelCause: Cause | null;
 }
@@ -140,5 +142,11 @@ export function progressOf(train: Train, now: Instant): Progress {
   const isLate = reports.some(
     ({ time, booked, state }) => state === 'delayed' || time - booked >= DELAY_WORTH_A_REASON_MS,
   );
-  return { train, stops, delayCause: isLate ? cause : null, cancelCause: firstCancelled < Infinity ? cause : null };
+  return {
+    train,
+    stops,
+    hasNews,
+    delayCause: isLate ? cause : null,
+    cancelCause: firstCancelled < Infinity ? cause : null,
+  };
 }

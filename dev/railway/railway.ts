@@ -3,7 +3,7 @@ import { once } from '@train-times/data/once';
 import type { Service, Train } from './model.ts';
 import { layLines } from './patterns/lines.ts';
 import { planTimetable } from './timetable.ts';
-import { carriesPassengers } from './train.ts';
+import { carriesPassengers, isTimetabled } from './train.ts';
 
 export interface Departure {
   readonly train: Train;
@@ -11,10 +11,11 @@ export interface Departure {
   readonly index: number;
 }
 
-/** The hours in which something that lasts from `firstMs` to `lastMs` past the hour overlaps a period. */
-function hoursOverlapping(firstMs: number, lastMs: number, from: Instant, to: Instant): number[] {
-  const first = Math.ceil((from - lastMs) / HOUR_MS);
-  return Array.from({ length: Math.floor((to - firstMs) / HOUR_MS) - first + 1 }, (_, i) => first + i);
+/** The trains of a service for which the time from `firstMs` to `lastMs` past their hour overlaps a period. */
+function trainsOverlapping(service: Service, firstMs: number, lastMs: number, from: Instant, to: Instant): Train[] {
+  const firstHour = Math.ceil((from - lastMs) / HOUR_MS);
+  const length = Math.floor((to - firstMs) / HOUR_MS) - firstHour + 1;
+  return Array.from({ length }, (_, i) => ({ service, hour: firstHour + i })).filter(isTimetabled);
 }
 
 /** An invented timetable on the real network. It holds no state: `progressOf` tells how a train is doing. */
@@ -35,16 +36,15 @@ export class DemoRailway {
   departures(crs: string, from: Instant, to: Instant): Departure[] {
     return (this.departuresByCrs.get(crs) ?? []).flatMap(({ service, index }) => {
       const leavesMs = service.stops[index]!.departureMs!;
-      return hoursOverlapping(leavesMs, leavesMs, from, to).map((hour) => ({ train: { service, hour }, index }));
+      return trainsOverlapping(service, leavesMs, leavesMs, from, to).map((train) => ({ train, index }));
     });
   }
 
   /** Everything that is booked to be under way at some time in a period. */
   trains(from: Instant, to: Instant): Train[] {
-    return this.services.flatMap((service) => {
-      const hours = hoursOverlapping(service.stops[0]!.departureMs!, service.stops.at(-1)!.arrivalMs!, from, to);
-      return hours.map((hour) => ({ service, hour }));
-    });
+    return this.services.flatMap((service) =>
+      trainsOverlapping(service, service.stops[0]!.departureMs!, service.stops.at(-1)!.arrivalMs!, from, to),
+    );
   }
 }
 

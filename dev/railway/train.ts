@@ -1,4 +1,5 @@
 import { HOUR_MS, type Instant } from '@train-times/core/time/instant';
+import { railOffsetMs } from '@train-times/core/time/rail-time';
 import type { Link, Pattern, Service, Train } from './model.ts';
 
 /** Stations that tell apart the routes to a destination, by that destination. */
@@ -30,6 +31,9 @@ function isExpress({ stops }: Service): boolean {
 
 export const startOf = ({ service, hour }: Train): Instant => hour * HOUR_MS + service.stops[0]!.departureMs!;
 export const endOf = ({ service, hour }: Train): Instant => hour * HOUR_MS + service.stops.at(-1)!.arrivalMs!;
+
+/** No timetable can say that a train starts in the hour that is repeated when the clocks go back, so none does. */
+export const isTimetabled = (train: Train) => railOffsetMs(startOf(train) - HOUR_MS) <= railOffsetMs(startOf(train));
 
 export function indexOfCall({ stops }: Service, crs: string, after = -1): number {
   return stops.findIndex(({ location, isCall }, i) => i > after && isCall && location.crs === crs);
@@ -75,7 +79,7 @@ export interface Meeting extends Pick<Link, 'kind' | 'mainIndex'> {
 }
 
 export function meetingsOf({ service, hour }: Train): Meeting[] {
-  return service.links.map(({ kind, main, mainIndex, other, hoursLater }) => {
+  const meetings = service.links.map(({ kind, main, mainIndex, other, hoursLater }) => {
     const mainHour = main === service ? hour : hour - hoursLater;
     return {
       kind,
@@ -84,4 +88,5 @@ export function meetingsOf({ service, hour }: Train): Meeting[] {
       other: { service: other, hour: mainHour + hoursLater },
     };
   });
+  return meetings.filter(({ main, other }) => isTimetabled(main) && isTimetabled(other));
 }

@@ -5,10 +5,12 @@ const FIRST_NUMBER = 10_000_000;
 /** Darwin's counter also comes round again. */
 const CYCLE_HOURS = 1000;
 
-/** A number for the train, then the station's TIPLOC. */
+/** A number for the train, then the station's TIPLOC, then a digit if the train has been there before. */
 export function darwinIdOf({ services }: DemoRailway, { train: { service, hour }, index }: Departure): string {
   const number = FIRST_NUMBER + (hour % CYCLE_HOURS) * services.length + service.index;
-  return `${number}${service.stops[index]!.location.tiploc.padEnd(8, '_')}`;
+  const { location } = service.stops[index]!;
+  const isReturn = service.stops.findIndex((stop) => stop.location === location) < index;
+  return `${number}${location.tiploc.padEnd(7, '_')}${isReturn ? 2 : '_'}`;
 }
 
 export function departureWithId(railway: DemoRailway, id: string, now: Instant): Departure | null {

@@ -54,7 +54,9 @@ export function boardRow(visit: Visit, { previous, subsequent }: CallLists, filt
     std: railClock(departure.booked),
     etd: estimate ?? actual,
     ...particularsOf(visit),
-    isCircularRoute: false,
+    isCircularRoute: subsequent[0]!
+      .slice(0, -1)
+      .some((call) => stopOf(call).stop.location === stopOf(visit).stop.location),
     filterLocationCancelled: atFilter?.isCancelled ?? false,
     futureCancellation: endsShort,
     futureDelay: false,

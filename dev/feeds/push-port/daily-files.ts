@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Instant } from '@train-times/core/time/instant';
 import type { DailyFile } from '@train-times/server/feeds/push-port/feed';
 import { OPERATORS } from '../../railway/fleet.ts';
@@ -41,11 +42,25 @@ function* timetable(timetableId: string, trains: readonly Train[]): Generator<st
   yield '</PportTimetable>';
 }
 
-/** The reference file and the timetable. Their text is made only as it is read. */
-export function dailyFiles(services: readonly Service[], trains: readonly Train[], madeAt: Instant): DailyFile[] {
-  const id = darwinTimestamp(madeAt).replace(/\D/g, '').slice(0, 14);
-  return [
-    { name: `${id}_ref_v4.xml`, read: () => [XML_DECLARATION, reference(id, services)] },
-    { name: `${id}_v8.xml`, read: () => timetable(id, trains) },
-  ];
+/** One day's reference file and timetable. Their text is made only as it is read. */
+export class Edition {
+  readonly madeAt: Instant;
+  readonly files: readonly DailyFile[];
+  isRead = false;
+
+  constructor(services: readonly Service[], trains: readonly Train[], madeAt: Instant) {
+    const id = darwinTimestamp(madeAt).replace(/\D/g, '').slice(0, 14);
+    // A server skips a name that its database has seen, as it might after a restart on a stopped clock.
+    const stem = `${randomUUID()}/${id}`;
+    this.madeAt = madeAt;
+    this.files = [
+      { name: `${stem}_ref_v4.xml`, read: () => [XML_DECLARATION, reference(id, services)] },
+      { name: `${stem}_v8.xml`, read: () => this.read(timetable(id, trains)) },
+    ];
+  }
+
+  private *read(text: Iterable<string>): Generator<string> {
+    yield* text;
+    this.isRead = true;
+  }
 }

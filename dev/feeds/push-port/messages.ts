@@ -21,8 +21,8 @@ export const update = (items: readonly string[], sentAt: Instant) =>
   message(element('uR', { updateOrigin: 'Darwin' }, ...items), sentAt);
 export const snapshotPart = (items: readonly string[], takenAt: Instant) =>
   message(element('sR', {}, ...items), takenAt);
-export const heartbeat = (code: 'HBINIT' | 'HBOK', sentAt: Instant) =>
-  message(textElement('FailureResp', 'Darwin Status Response', { code }), sentAt);
+export const heartbeat = (sentAt: Instant) =>
+  message(textElement('FailureResp', 'Darwin Status Response', { code: 'HBOK' }), sentAt);
 
 /** The value of a Kafka record on the XML topic. */
 export const envelope = (bytes: string, sequenceNumber: number) =>

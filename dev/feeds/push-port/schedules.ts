@@ -1,5 +1,5 @@
-import { HOUR_MS, MINUTE_MS } from '@train-times/core/time/instant';
-import { railClock, railDate } from '@train-times/core/time/rail-time';
+import { HOUR_MS, MINUTE_MS, type Instant } from '@train-times/core/time/instant';
+import { railClock, railDate, railOffsetMs } from '@train-times/core/time/rail-time';
 import { coachesAt } from '../../railway/coaches.ts';
 import type { Train } from '../../railway/model.ts';
 import type { Progress } from '../../railway/progress.ts';
@@ -16,10 +16,16 @@ export function identityOf(train: Train) {
   return { rid: `${ssd.replaceAll('-', '')}${serial}`, uid: planningCodesOf(train.service).uid, ssd };
 }
 
+/** A train that is under way when the clocks go back keeps its booked times in summer time. */
+function bookedClock(instant: Instant, startsAt: Instant): string {
+  return railClock(instant + Math.max(0, railOffsetMs(startsAt) - railOffsetMs(instant)));
+}
+
 /** Darwin tells one visit to a place from another by these. */
-export function bookedTimesAt({ service, hour }: Train, index: number): Attributes {
+export function bookedTimesAt(train: Train, index: number): Attributes {
+  const { service, hour } = train;
   const { isCall, arrivalMs, departureMs } = service.stops[index]!;
-  const clock = (ms: number) => railClock(hour * HOUR_MS + ms);
+  const clock = (ms: number) => bookedClock(hour * HOUR_MS + ms, startOf(train));
   const working = (ms: number | null) => ms !== null && clock(ms) + (ms % MINUTE_MS ? ':30' : '');
   if (!isCall) return { wtp: working(departureMs) };
   const isPublic = carriesPassengers(service.pattern);

@@ -9,12 +9,7 @@ import { association, bookedTimesAt, formationId, identityOf, schedule } from '.
 const isSameReport = (a: Report | null, b: Report | null) => a?.time === b?.time && a?.state === b?.state;
 
 function isSameStop(a: StopProgress, b: StopProgress): boolean {
-  return (
-    a.platform === b.platform &&
-    a.length === b.length &&
-    isSameReport(a.arrival, b.arrival) &&
-    isSameReport(a.departure, b.departure)
-  );
+  return a.platform === b.platform && isSameReport(a.arrival, b.arrival) && isSameReport(a.departure, b.departure);
 }
 
 function forecast(name: string, report: Report | null): string {
@@ -74,8 +69,9 @@ function loading(progress: Progress, index: number): string[] {
 
 /** The stream's items that take a listener from one state of a train to a later one. Null means that they know nothing of it. */
 export function trainNews(before: Progress | null, after: Progress): string[] {
-  const changed = after.stops.flatMap((stop, i) => (before && isSameStop(before.stops[i]!, stop) ? [] : i));
-  const coachLists = before?.stops[0]!.length === after.stops[0]!.length ? [] : formations(after);
+  const isFirstNews = before?.hasNews !== after.hasNews;
+  const changed = after.stops.flatMap((stop, i) => (isFirstNews || !isSameStop(before.stops[i]!, stop) ? i : []));
+  const coachLists = isFirstNews ? formations(after) : [];
   const isReplanned = !before || before.cancelCause !== after.cancelCause || coachLists.length > 0;
   return [
     ...(isReplanned ? [schedule(after)] : []),

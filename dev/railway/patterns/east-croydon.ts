@@ -60,7 +60,7 @@ export const EAST_CROYDON: readonly Pattern[] = [
     ...THAMESLINK,
     route: 'CBG CMS RYS .. SVG FPK STP ZFD CTK BFR LBG ECR GTW TBD HHE BUG BTN',
     outward: [4, 34],
-    back: [4, [34, { kind: 'held', at: 'GTW', minutes: 14, cause: 'a passenger being taken ill' }]],
+    back: [4, [34, { kind: 'held', at: 'GTW', minutes: 13, cause: 'a passenger being taken ill' }]],
   },
   {
     ...THAMESLINK,
