@@ -24,7 +24,7 @@ export type Tone = 'muted' | 'good' | 'warning' | 'bad';
 
 const dark: Palette = {
   ground: '#0D0E10',
-  well: '#1E2024',
+  well: '#25282E',
   raised: '#191B1F',
   hairline: '#2C2F35',
   ink: '#F4F5F7',
@@ -33,7 +33,7 @@ const dark: Palette = {
   good: '#4FD18B',
   warning: '#FFB840',
   bad: '#FF8078',
-  mutedWash: '#1E2024',
+  mutedWash: '#25282E',
   goodWash: '#11291C',
   warningWash: '#31240D',
   badWash: '#371816',
