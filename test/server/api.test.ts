@@ -1,5 +1,6 @@
 import { errorAnswer } from '@train-times/core/api/common';
 import { stationsAnswer } from '@train-times/core/api/stations';
+import { applyChanges } from '@train-times/core/railway/apply-changes';
 import { describe, expect, test } from 'vitest';
 import { startRailway, train } from './live-boards/darwin.fixtures.ts';
 
@@ -85,6 +86,15 @@ describe('feed answers', () => {
     expect([unchanged.status, unchanged.headers.get('generated-at')]).toEqual([304, '2027-01-07T10:01:00.000Z']);
     goTo(15);
     expect(await server.get(SERVICE, held)).toMatchObject({ status: 200, body: { lastReportedLocationId: 'VIC' } });
+  });
+
+  test('of a service that is being watched hold only its news', async () => {
+    const { read, goTo } = await start();
+    const held = await read(SERVICE);
+    goTo(15);
+    const news = await read(`${SERVICE}?since=${held.edition}`);
+    expect(news.pointChanges).toEqual([{ expected: null, actual: '10:14' }, {}, {}]);
+    expect(applyChanges(held, news)).toEqual(await read(SERVICE));
   });
 
   test('are sent again when they go stale', async () => {

@@ -84,6 +84,7 @@ const formedBy = trainSummary.extend({
 export const serviceDetail = feedAnswer
   .extend({
     serviceId: z.string(),
+    edition: z.string().optional().describe('Send it as `since` to be told only what has changed.'),
     mode: z.enum(['rail', 'underground']),
     vehicle,
     headcode: z.string().nullable(),

@@ -16,6 +16,8 @@ const COMPRESSORS = {
 type Encoding = keyof typeof COMPRESSORS;
 const ENCODINGS = Object.keys(COMPRESSORS) as Encoding[];
 
+export const fingerprint = (text: string): string => hash('sha1', text, 'base64url').slice(0, 16);
+
 /** JSON that is serialised once and compressed once an encoding, however often it is sent. */
 export class PreparedAnswer {
   readonly bytes: Buffer;
@@ -26,7 +28,7 @@ export class PreparedAnswer {
   /** Answers of the same `substance` share an ETag, so a caller who has one is not sent another. */
   constructor(json: string, headers: Readonly<Record<string, string>>, substance = json) {
     this.bytes = Buffer.from(json);
-    this.tag = `"${hash('sha1', substance, 'base64url').slice(0, 16)}"`;
+    this.tag = `"${fingerprint(substance)}"`;
     this.headers = { ...headers, etag: `W/${this.tag}`, vary: 'Accept-Encoding' };
   }
 

@@ -1,24 +1,28 @@
 import { errorAnswer } from '@train-times/core/api/common';
 import { serviceDetail } from '@train-times/core/api/service';
+import { serviceChanges } from '@train-times/core/api/service-changes';
 import { SECOND_MS } from '@train-times/core/time/instant';
 import * as z from 'zod';
 import { serviceDetailOf } from '../../railway/service-detail.ts';
 import type { Api } from '../api.ts';
 import { requireService, serviceId } from '../inputs.ts';
 import type { RouteParts } from '../route-parts.ts';
+import { ServiceEditions } from '../service-editions.ts';
 
 const schema = {
   summary: "A service's calling points, last report and formation",
   params: z.object({ id: serviceId }),
-  response: { 200: serviceDetail, default: errorAnswer },
+  querystring: z.object({ since: z.string().max(40).optional().describe('The `edition` that the caller holds.') }),
+  response: { 200: z.union([serviceDetail, serviceChanges]), default: errorAnswer },
 };
 
 export function serviceRoute(api: Api, { answers, stations, rail }: RouteParts): void {
-  api.get('/service/:id', { schema }, ({ params }, reply) =>
+  const editions = new ServiceEditions();
+  api.get('/service/:id', { schema }, ({ params, query }, reply) =>
     answers.send(reply, {
-      key: `service ${params.id}`,
+      key: `service ${JSON.stringify([params.id, query.since])}`,
       read: () => requireService(rail, params.id),
-      present: (call, now) => serviceDetailOf(call, stations, now),
+      present: (call, now) => editions.answer(serviceDetailOf(call, stations, now), query.since),
       reuseMs: 15 * SECOND_MS,
     }),
   );
