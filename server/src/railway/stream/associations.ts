@@ -3,7 +3,7 @@ import type { Association, Visit } from '../../feeds/push-port/updates.ts';
 import { isSameVisit } from '../../feeds/push-port/visit.ts';
 import type { ShownTrain, Stop } from './shown.ts';
 
-type FindTrain = (rid: string) => ShownTrain | null;
+export type FindTrain = (rid: string) => ShownTrain | null;
 
 /** The stop at which a visit is made, or the one before if the service is suppressed there; otherwise -1. */
 export function stopIndexOf({ schedule: { visits }, stops }: ShownTrain, visit: Visit): number {

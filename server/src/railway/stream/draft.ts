@@ -5,14 +5,17 @@ import type { ReferenceData } from '../../feeds/push-port/read-reference.ts';
 import { readSentAt, readUpdates } from '../../feeds/push-port/read-updates.ts';
 import type { Notice, Update } from '../../feeds/push-port/updates.ts';
 import { eachInSlices } from './pace.ts';
+import { expiryOf, pack, unpack } from './packed-train.ts';
 import { noteNumber } from './sequence.ts';
-import { KEPT_AFTER_END_MS, KEYS, type StreamState } from './state.ts';
+import { KEYS, type StreamState } from './state.ts';
 import type { Status } from './status.ts';
 import type { NewRecord } from './store.ts';
-import { latestEndOf, withNewer, withUpdate, type Heard, type Train } from './train.ts';
+import { withNewer, withUpdate, type Heard, type Train } from './train.ts';
 
 /** Makes a change, stores it, and only then lets it be seen. Changes take turns. */
 export type Change = (edit: (draft: Draft) => void | Promise<void>) => Promise<void>;
+
+type Edit = (train: Train) => Train;
 
 /** Changes to the state that have yet to be stored. */
 export class Draft {
@@ -22,7 +25,8 @@ export class Draft {
   problem: string | null = null;
   private readonly state: StreamState;
   private readonly now: Instant;
-  private readonly trains = new Map<string, Train>();
+  /** By rid. They are saved up so that each train is unpacked once, and only for a moment. */
+  private readonly edits = new Map<string, Edit[]>();
   private notices: readonly Heard<Notice>[];
 
   constructor(state: StreamState, now: Instant) {
@@ -47,8 +51,8 @@ export class Draft {
     for (const update of this.attempt(() => readUpdates(element)) ?? []) this.apply(update, sentAt);
   }
 
-  editTrain(rid: string, edit: (train: Train) => Train): void {
-    this.trains.set(rid, edit(this.trains.get(rid) ?? this.state.train(rid) ?? { rid, firstHeardAt: this.now }));
+  editTrain(rid: string, edit: Edit): void {
+    this.edits.set(rid, [...(this.edits.get(rid) ?? []), edit]);
   }
 
   forgetNoticesBefore(instant: Instant): void {
@@ -61,7 +65,13 @@ export class Draft {
     const add = (key: string, value: unknown, expiresAt: Instant | null = null) =>
       records.push({ key, body: JSON.stringify(value), expiresAt });
 
-    await eachInSlices(this.trains.values(), (train) => add(train.rid, train, latestEndOf(train) + KEPT_AFTER_END_MS));
+    await eachInSlices(this.edits, ([rid, edits]) => {
+      const known = this.state.train(rid);
+      const before = known ? unpack(known) : { rid, firstHeardAt: this.now };
+      const after = edits.reduce((train, edit) => edit(train), before);
+      const packed = after !== before && pack(after);
+      if (packed) add(rid, packed, expiryOf(packed));
+    });
     if (this.reference) add(KEYS.reference, this.reference);
     if (this.notices !== this.state.notices) add(KEYS.notices, this.notices);
     const { sequence, wholeAt } = this.status;

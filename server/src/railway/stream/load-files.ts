@@ -6,13 +6,14 @@ import { readMadeAt, readSentAt } from '../../feeds/push-port/read-updates.ts';
 import { streamXml } from '../../feeds/push-port/xml.ts';
 import type { Change } from './draft.ts';
 import { eachInSlices } from './pace.ts';
-import type { StreamState } from './state.ts';
-import { FROM_TIMETABLE, hasNewsBefore, withoutNewsBefore, withUpdate, type Train } from './train.ts';
+import type { Period, StreamState } from './state.ts';
+import { FROM_TIMETABLE, withoutNewsBefore, withUpdate, type Train } from './train.ts';
 
 /** Few enough that live messages never wait long behind a national file. */
 const ITEMS_PER_CHANGE = 250;
 const REMEMBERED_FILES = 100;
-const ALWAYS = { from: -Infinity, until: Infinity };
+
+const ridsDuring = (state: StreamState, period: Period) => new Set(state.trainsDuring(period).map(({ rid }) => rid));
 
 /** Stores a file's items in batches. `note` sees each one first. */
 async function addAll(items: AsyncIterable<Element>, sentAt: Instant, change: Change, note: (item: Element) => void) {
@@ -35,21 +36,18 @@ async function loadReference(items: AsyncIterable<Element>, change: Change): Pro
 
 async function loadTimetable(madeAt: Instant, items: AsyncIterable<Element>, state: StreamState, change: Change) {
   const dates = new Set<string | undefined>();
-  const unlisted = new Set<string | undefined>(state.trainsDuring(ALWAYS).map(({ rid }) => rid));
-  await addAll(items, FROM_TIMETABLE, change, ({ attributes }) => {
-    dates.add(attributes.ssd);
-    unlisted.delete(attributes.rid);
+  const unlisted = ridsDuring(state, { from: madeAt, until: Infinity });
+  await addAll(items, FROM_TIMETABLE, change, ({ attributes: { ssd, rid = '' } }) => {
+    dates.add(ssd);
+    unlisted.delete(rid);
   });
 
   // Yesterday's file reached into today. A train that only it knew of has been taken out of the timetable.
-  const isDropped = ({ rid, schedule }: Train) =>
-    unlisted.has(rid) &&
-    schedule?.sentAt === FROM_TIMETABLE &&
-    schedule.startsAt >= madeAt &&
-    dates.has(schedule.startDate);
+  const isDropped = ({ schedule }: Train) =>
+    schedule?.sentAt === FROM_TIMETABLE && schedule.startsAt >= madeAt && dates.has(schedule.startDate);
   await change((draft) => {
-    for (const { rid } of state.trainsDuring(ALWAYS).filter(isDropped)) {
-      draft.editTrain(rid, (train) => ({ ...train, schedule: undefined }));
+    for (const rid of unlisted) {
+      draft.editTrain(rid, (train) => (isDropped(train) ? { ...train, schedule: undefined } : train));
     }
     draft.status.timetableMadeAt = Math.max(madeAt, draft.status.timetableMadeAt ?? 0);
     draft.status.wholeAt = Math.max(madeAt, draft.status.wholeAt);
@@ -73,25 +71,23 @@ export async function loadSnapshot(text: XmlText, state: StreamState, change: Ch
   await using items = streamXml(text);
   const takenAt = readSentAt((await items.next()).value);
   const names = new Set<string>();
-  const listed = new Set<string | undefined>();
-  await addAll(items, takenAt, change, ({ name, attributes }) => {
+  const known = ridsDuring(state, { from: 0, until: Infinity });
+  const unlisted = new Set(known);
+  await addAll(items, takenAt, change, ({ name, attributes: { rid = '' } }) => {
     names.add(name);
-    listed.add(attributes.rid);
+    unlisted.delete(rid);
   });
   if (!names.has('sR')) throw new Error('The snapshot is empty');
 
   // A snapshot leaves out the trains that have finished, whose deactivations may be among the messages lost.
-  const hasFinished = ({ schedule, running }: Train) =>
-    schedule!.endsAt < takenAt && running && running.sentAt < takenAt;
-  await change(async (draft) => {
-    await eachInSlices(state.trainsDuring(ALWAYS), (train) => {
-      const { rid, activity } = train;
-      if (listed.has(rid) && hasNewsBefore(train, takenAt)) {
-        draft.editTrain(rid, () => withoutNewsBefore(train, takenAt));
-      } else if (!listed.has(rid) && activity?.isActive && hasFinished(train)) {
-        draft.editTrain(rid, () => withUpdate(train, { type: 'deactivated', rid }, takenAt));
-      }
-    });
+  const hasFinished = ({ schedule, running, activity }: Train) =>
+    activity?.isActive && schedule && running && Math.max(schedule.endsAt, running.sentAt) < takenAt;
+  const deactivated = (train: Train) => withUpdate(train, { type: 'deactivated', rid: train.rid }, takenAt);
+  await change((draft) => {
+    for (const rid of known.difference(unlisted)) draft.editTrain(rid, (train) => withoutNewsBefore(train, takenAt));
+    for (const rid of unlisted.intersection(ridsDuring(state, { from: 0, until: takenAt }))) {
+      draft.editTrain(rid, (train) => (hasFinished(train) ? deactivated(train) : train));
+    }
     draft.forgetNoticesBefore(takenAt);
     draft.status.wholeAt = Math.max(takenAt, draft.status.wholeAt);
   });

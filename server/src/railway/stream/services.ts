@@ -2,12 +2,12 @@ import type { Call, Run } from '@train-times/core/railway/run';
 import { formatServiceId, serviceRefOf } from '@train-times/core/railway/service-id';
 import { MINUTE_MS } from '@train-times/core/time/instant';
 import { LRUCache } from 'lru-cache';
-import { portionsOf, throughStopsOf } from './associations.ts';
+import { portionsOf, throughStopsOf, type FindTrain } from './associations.ts';
 import { announcedDestinations } from './destinations.ts';
+import { unpack, type PackedTrain } from './packed-train.ts';
 import type { Reference } from './reference.ts';
 import { shown, type ShownTrain, type Stop } from './shown.ts';
 import type { StreamState } from './state.ts';
-import type { Train } from './train.ts';
 
 /** A train that may be shown, as a run and as calls. */
 export class Service {
@@ -16,10 +16,8 @@ export class Service {
   private readonly reference: Reference;
   private readonly calls = new Map<number, Call | null>();
 
-  constructor(train: ShownTrain, state: StreamState) {
-    const { reference } = state;
+  constructor(train: ShownTrain, find: FindTrain, reference: Reference) {
     const { vehicle, headcode, operatorCode, cancelCode } = train.schedule;
-    const find = (rid: string) => shown(state.train(rid), reference);
     const firstCancelCode = train.stops.find(({ visit }) => visit.cancelCode)?.visit.cancelCode;
     this.train = train;
     this.reference = reference;
@@ -70,35 +68,42 @@ export class Service {
   }
 }
 
-/** Makes services on demand, and gives the same one until there is news of anything that it was made from. */
+interface Made {
+  readonly service: Service | null;
+  readonly reference: Reference;
+  /** The train and those that it meets, as they were, by rid. */
+  readonly sources: [string, PackedTrain | undefined][];
+}
+
+/** Makes services on demand. For some minutes it gives the same one, unless there is news of what it was made from. */
 export class Services {
   private readonly state: StreamState;
-  private readonly made = new LRUCache<string, { service: Service | null; sources: unknown[] }>({
-    ttl: 5 * MINUTE_MS,
-    ttlAutopurge: true,
-  });
+  private readonly made = new LRUCache<string, Made>({ ttl: 5 * MINUTE_MS, ttlAutopurge: true });
 
   constructor(state: StreamState) {
     this.state = state;
   }
 
-  of(train: Train | undefined): Service | null {
-    if (!train) return null;
-    const sources = this.sourcesOf(train);
-    const known = this.made.get(train.rid);
-    if (known?.sources.every((source, index) => source === sources[index])) return known.service;
-
-    const visible = shown(train, this.state.reference);
-    const service = visible && new Service(visible, this.state);
-    this.made.set(train.rid, { service, sources });
-    return service;
+  /** Null for a train that is unknown or must not be shown. */
+  of(rid: string): Service | null {
+    let made = this.made.get(rid);
+    if (!made || !this.isCurrent(made)) this.made.set(rid, (made = this.make(rid)));
+    return made.service;
   }
 
-  private sourcesOf(train: Train): unknown[] {
-    const sources: unknown[] = [train, this.state.reference];
-    for (const { kind, main, other } of train.associations ?? []) {
-      if (kind !== 'forms') sources.push(this.state.train(main.rid === train.rid ? other.rid : main.rid));
-    }
-    return sources;
+  private isCurrent({ reference, sources }: Made): boolean {
+    return reference === this.state.reference && sources.every(([rid, train]) => this.state.train(rid) === train);
+  }
+
+  private make(rid: string): Made {
+    const { reference } = this.state;
+    const sources: Made['sources'] = [];
+    const find: FindTrain = (wanted) => {
+      const packed = this.state.train(wanted);
+      sources.push([wanted, packed]);
+      return packed ? shown(unpack(packed), reference) : null;
+    };
+    const train = find(rid);
+    return { service: train && new Service(train, find, reference), reference, sources };
   }
 }

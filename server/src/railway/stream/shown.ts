@@ -75,9 +75,9 @@ function withMissedReports(stops: Stop[]): Stop[] {
  * The one gate between what Darwin has said and what the public may see. It withholds whole trains (freight, empty
  * stock, deleted and deactivated ones), the places where a service is suppressed, and suppressed platforms.
  */
-export function shown(train: Train | undefined, reference: Reference): ShownTrain | null {
-  const schedule = train?.schedule;
-  if (!schedule?.carriesPassengers || schedule.isWithdrawn || !train?.activity?.isActive) return null;
+export function shown(train: Train, reference: Reference): ShownTrain | null {
+  const { schedule, activity } = train;
+  if (!schedule?.carriesPassengers || schedule.isWithdrawn || !activity?.isActive) return null;
   const stops = withMissedReports(stopsOf(train, schedule, reference)).filter(({ report }) => !report?.isSuppressed);
   return stops.some(({ point }) => point.kind === 'call') ? { ...train, schedule, stops } : null;
 }

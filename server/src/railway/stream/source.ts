@@ -6,12 +6,12 @@ import { HOUR_MS, MINUTE_MS, type Clock } from '@train-times/core/time/instant';
 import type { RailSource, ServiceCall, Sourced, StationCalls } from '../source.ts';
 import { associationsInto, stopIndexOf } from './associations.ts';
 import { formationAt, type FindPlannedFormation } from './formation.ts';
+import type { PackedTrain } from './packed-train.ts';
 import type { Replica } from './replica.ts';
 import { Services, type Service } from './services.ts';
 import type { Period, StreamState } from './state.ts';
 import { around, boardPeriod, callsAt, onBoard, type StationCall } from './station-calls.ts';
 import { hasTheDay } from './status.ts';
-import type { Train } from './train.ts';
 
 const RUNNING_MARGIN_MS = 10 * MINUTE_MS;
 
@@ -94,9 +94,9 @@ export class StreamSource implements RailSource {
     return { from: this.clock.now() - RUNNING_MARGIN_MS, until: this.clock.now() + RUNNING_MARGIN_MS };
   }
 
-  private runningAmong(trains: readonly Train[]): Call[] {
-    return trains.flatMap((train) => {
-      const service = this.services.of(train);
+  private runningAmong(trains: readonly PackedTrain[]): Call[] {
+    return trains.flatMap(({ rid }) => {
+      const service = this.services.of(rid);
       return service?.run.vehicle === 'train' && !hasJoinedAnother(service) ? (service.firstCall() ?? []) : [];
     });
   }
@@ -105,7 +105,7 @@ export class StreamSource implements RailSource {
   private formedBy({ train, run }: Service): Call | undefined {
     if (run.points.some(isReported)) return undefined;
     return associationsInto(train, 'forms', 'divides').flatMap(({ main }) => {
-      const earlier = this.services.of(this.state.train(main.rid));
+      const earlier = this.services.of(main.rid);
       if (!earlier) return [];
       const stops = earlier.train.stops.slice(0, stopIndexOf(earlier.train, main) + 1);
       const call = earlier.callAt(stops.findLastIndex(({ point }) => point.kind === 'call'));

@@ -1,41 +1,23 @@
-import { HOUR_MS, type Instant } from '@train-times/core/time/instant';
+import type { Instant } from '@train-times/core/time/instant';
 import { emptyReference, type ReferenceData } from '../../feeds/push-port/read-reference.ts';
 import type { Notice } from '../../feeds/push-port/updates.ts';
 import { eachInSlices } from './pace.ts';
+import { expiryOf, headcodeKey, type PackedTrain } from './packed-train.ts';
 import { Reference } from './reference.ts';
 import { initialStatus, type Status } from './status.ts';
 import type { StoredRecord } from './store.ts';
-import { latestEndOf, type Heard, type Train } from './train.ts';
+import type { Heard } from './train.ts';
 
 /** A train's record is kept under its rid, which never has a colon. */
 export const KEYS = { status: ':status', notices: ':notices', reference: ':reference' };
-export const KEPT_AFTER_END_MS = 6 * HOUR_MS;
 
 export interface Period {
   readonly from: Instant;
   readonly until: Instant;
 }
 
-interface Entry {
-  train: Train;
-  endsAt: Instant;
-}
-
-const headcodeKey = (headcode = '') => `#${headcode}`;
-
-function indexKeysOf({ schedule }: Train): string[] {
-  if (!schedule) return [];
-  const calls = schedule.visits.filter(({ kind }) => kind === 'call');
-  return [headcodeKey(schedule.headcode), ...calls.map(({ tiploc }) => tiploc)];
-}
-
-function runningDuring(entries: Iterable<Entry>, { from, until }: Period): Train[] {
-  const trains: Train[] = [];
-  for (const { train, endsAt } of entries) {
-    if (endsAt >= from && train.schedule && train.schedule.startsAt <= until) trains.push(train);
-  }
-  return trains;
-}
+const runsDuring = ({ startsAt, endsAt }: PackedTrain, { from, until }: Period) =>
+  endsAt >= from && startsAt !== null && startsAt <= until;
 
 /** A server's copy of the stored records. Even the server that ingests changes it only by reading back what it stored. */
 export class StreamState {
@@ -44,9 +26,8 @@ export class StreamState {
   status: Readonly<Status> = initialStatus();
   notices: readonly Heard<Notice>[] = [];
   reference = new Reference(emptyReference());
-  private readonly entries = new Map<string, Entry>();
-  /** By the TIPLOC of each call, and by headcode. */
-  private readonly index = new Map<string, Set<Entry>>();
+  private readonly trains = new Map<string, PackedTrain>();
+  private readonly ridsByKey = new Map<string, Set<string>>();
 
   async takeIn(records: readonly StoredRecord[], revision: number): Promise<void> {
     await eachInSlices(records, ({ key, body }) => {
@@ -54,49 +35,57 @@ export class StreamState {
       if (key === KEYS.status) this.status = value as Status;
       else if (key === KEYS.notices) this.notices = value as Heard<Notice>[];
       else if (key === KEYS.reference) this.reference = new Reference(value as ReferenceData);
-      else this.put(value as Train);
+      else this.put(value as PackedTrain);
     });
     this.revision = revision;
   }
 
   prune(now: Instant): void {
-    for (const entry of this.entries.values()) {
-      if (entry.endsAt + KEPT_AFTER_END_MS < now) this.remove(entry);
+    for (const train of this.trains.values()) {
+      if (expiryOf(train) >= now) continue;
+      this.trains.delete(train.rid);
+      this.unindex(train);
     }
   }
 
-  train(rid: string): Train | undefined {
-    return this.entries.get(rid)?.train;
+  train(rid: string): PackedTrain | undefined {
+    return this.trains.get(rid);
   }
 
-  trainsDuring(period: Period): Train[] {
-    return runningDuring(this.entries.values(), period);
+  trainsDuring(period: Period): PackedTrain[] {
+    return [...this.trains.values()].filter((train) => runsDuring(train, period));
   }
 
-  trainsCallingAt(crs: string, period: Period): Train[] {
-    const tiplocs = this.reference.tiplocsOf(crs);
-    return [...new Set(tiplocs.flatMap((tiploc) => runningDuring(this.index.get(tiploc) ?? [], period)))];
+  trainsCallingAt(crs: string, period: Period): PackedTrain[] {
+    return this.trainsUnder(this.reference.tiplocsOf(crs), period);
   }
 
-  trainsWithHeadcode(headcode: string, period: Period): Train[] {
-    return runningDuring(this.index.get(headcodeKey(headcode)) ?? [], period);
+  trainsWithHeadcode(headcode: string, period: Period): PackedTrain[] {
+    return this.trainsUnder([headcodeKey(headcode)], period);
   }
 
-  private put(train: Train): void {
-    const entry = { train, endsAt: latestEndOf(train) };
-    const keys = indexKeysOf(train);
-    const known = this.entries.get(train.rid);
-    if (known && indexKeysOf(known.train).join() === keys.join()) {
-      Object.assign(known, entry);
-      return;
+  private trainsUnder(keys: readonly string[], period: Period): PackedTrain[] {
+    const found = new Set<PackedTrain>();
+    for (const key of keys) {
+      for (const rid of this.ridsByKey.get(key) ?? []) {
+        const train = this.trains.get(rid)!;
+        if (runsDuring(train, period)) found.add(train);
+      }
     }
-    if (known) this.remove(known);
-    this.entries.set(train.rid, entry);
-    for (const key of keys) this.index.set(key, (this.index.get(key) ?? new Set<Entry>()).add(entry));
+    return [...found];
   }
 
-  private remove(entry: Entry): void {
-    this.entries.delete(entry.train.rid);
-    for (const key of indexKeysOf(entry.train)) this.index.get(key)?.delete(entry);
+  private put(train: PackedTrain): void {
+    const known = this.trains.get(train.rid);
+    this.trains.set(train.rid, train);
+    if (known?.keys === train.keys) return;
+    if (known) this.unindex(known);
+    for (const key of train.keys.split(' ')) {
+      this.ridsByKey.set(key, (this.ridsByKey.get(key) ?? new Set<string>()).add(train.rid));
+    }
+  }
+
+  private unindex({ rid, keys }: PackedTrain): void {
+    for (const key of keys.split(' ')) this.ridsByKey.get(key)?.delete(rid);
   }
 }

@@ -4,10 +4,10 @@ import { likelyAt, plannedAt } from '@train-times/core/railway/timings';
 import { HOUR_MS, MINUTE_MS, type Instant } from '@train-times/core/time/instant';
 import { nearestRailInstant } from '@train-times/core/time/rail-time';
 import { eachInSlices } from './pace.ts';
+import type { PackedTrain } from './packed-train.ts';
 import type { Service, Services } from './services.ts';
 import type { Stop } from './shown.ts';
 import type { Period } from './state.ts';
-import type { Train } from './train.ts';
 
 const BOARD_MS = 2 * HOUR_MS;
 /** The night's last trains have left by then, and the morning's first have not. */
@@ -24,10 +24,10 @@ export interface StationCall {
 }
 
 /** Every call that these trains make at a station. Twins are numbered in an order that all servers agree on. */
-export async function callsAt(crs: string, trains: readonly Train[], services: Services): Promise<StationCall[]> {
+export async function callsAt(crs: string, trains: readonly PackedTrain[], services: Services): Promise<StationCall[]> {
   const found: StationCall[] = [];
-  await eachInSlices(trains, (train) => {
-    const service = services.of(train);
+  await eachInSlices(trains, ({ rid }) => {
+    const service = services.of(rid);
     service?.train.stops.forEach((stop, index) => {
       const call = stop.point.crs === crs && service.callAt(index);
       if (call) found.push({ call, service, stop });

@@ -1,5 +1,4 @@
-import { HOUR_MS, type Instant } from '@train-times/core/time/instant';
-import { timeStep } from '../../feeds/push-port/times.ts';
+import type { Instant } from '@train-times/core/time/instant';
 import type {
   Association,
   CoachList,
@@ -10,7 +9,7 @@ import type {
   TrainUpdate,
   Visit,
 } from '../../feeds/push-port/updates.ts';
-import { isSameVisit, lastTimeOf } from '../../feeds/push-port/visit.ts';
+import { isSameVisit } from '../../feeds/push-port/visit.ts';
 
 /**
  * A fact, with when Darwin sent it. Only a fact at least as new replaces it. That one rule makes a repeated message
@@ -102,36 +101,17 @@ export function withUpdate(train: Train, update: TrainUpdate, sentAt: Instant): 
   }
 }
 
-const isNewsBefore = (instant: Instant, fact?: Heard<object>) =>
-  fact !== undefined && fact.sentAt !== FROM_TIMETABLE && fact.sentAt < instant;
-
-export function hasNewsBefore(train: Train, instant: Instant): boolean {
-  const { running, reports, associations, formations, loadings } = train;
-  return [running, reports, associations, formations, loadings].flat().some((fact) => isNewsBefore(instant, fact));
-}
-
 /** A snapshot says all that is true of a train in it, so what it left out has been withdrawn. */
 export function withoutNewsBefore(train: Train, takenAt: Instant): Train {
-  const isCurrent = (fact?: Heard<object>) => !isNewsBefore(takenAt, fact);
+  const { running, reports, associations, formations, loadings } = train;
+  const isCurrent = (fact?: Heard<object>) => !fact || fact.sentAt === FROM_TIMETABLE || fact.sentAt >= takenAt;
+  if ([running, reports, associations, formations, loadings].flat().every(isCurrent)) return train;
   return {
     ...train,
-    running: isCurrent(train.running) ? train.running : undefined,
-    reports: train.reports?.filter(isCurrent),
-    associations: train.associations?.filter(isCurrent),
-    formations: isCurrent(train.formations) ? train.formations : undefined,
-    loadings: train.loadings?.filter(isCurrent),
+    running: isCurrent(running) ? running : undefined,
+    reports: reports?.filter(isCurrent),
+    associations: associations?.filter(isCurrent),
+    formations: isCurrent(formations) ? formations : undefined,
+    loadings: loadings?.filter(isCurrent),
   };
-}
-
-/** When the train will have finished, allowing for the worst delay said of it. */
-export function latestEndOf({ schedule, reports = [], firstHeardAt }: Train): Instant {
-  // News can come as long before a schedule as the timetable reaches ahead.
-  if (!schedule) return firstHeardAt + 48 * HOUR_MS;
-  let worstDelayMs = 0;
-  for (const report of reports) {
-    const forecast = report.departure ?? report.arrival;
-    const [planned, real] = [lastTimeOf(report), forecast?.actual ?? forecast?.expected];
-    if (planned !== undefined && real !== undefined) worstDelayMs = Math.max(worstDelayMs, timeStep(planned, real));
-  }
-  return schedule.endsAt + worstDelayMs;
 }
