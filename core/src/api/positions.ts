@@ -42,7 +42,7 @@ export const trainPosition = trainMarker
     lon: z.number(),
     bearingDeg: z.number(),
     estimated: z.literal(true),
-    uncertaintyMetres: z.number().describe('The train is within this distance four times in five.'),
+    uncertaintyMetres: z.number().describe('Unless it is stale, the train is within this distance four times in five.'),
     computedAt: isoInstant,
     operator: z.string(),
     isLive: z.boolean().describe('False once the feed has lost sight of the train: no more reports will come.'),
@@ -59,7 +59,7 @@ export const trainPosition = trainMarker
         platform: z.string().nullable(),
       })
       .nullable()
-      .describe('Its call at the station that was asked about.'),
+      .describe('Its call at the station that was asked about, or whose board gave the service id.'),
   })
   .meta({ id: 'TrainPosition' });
 export type TrainPosition = z.infer<typeof trainPosition>;

@@ -3,7 +3,7 @@ import { MINUTE_MS, SECOND_MS, type Instant } from '../time/instant.ts';
 import { workingAt } from './course.ts';
 import { thin, type Keyframe } from './keyframes.ts';
 import { planFrom } from './plan.ts';
-import { reachAt } from './silence.ts';
+import { reachInSilence } from './silence.ts';
 import { hasHappened, type Anchor, type Step, type Train } from './steps.ts';
 import { knownAt } from '../railway/timings.ts';
 
@@ -37,6 +37,7 @@ export function reckon(train: Train, anchor: Anchor, until: Instant): Keyframe[]
   const start = steps[anchor.index]!;
   const plan = planFrom(train, anchor, until + PLAN_MARGIN_MS);
   const planned = (at: Instant) => interpolate(plan.times, plan.metres, at);
+  const reachAt = reachInSilence(plan);
   const plain = plan.hasWorkingTimes ? null : plainRule(steps, anchor);
   const furthest = furthestMetres(steps, anchor);
   const mayBeAtAStand = steps[anchor.index + 1]?.timing.isDelayUnknown;
@@ -44,7 +45,7 @@ export function reckon(train: Train, anchor: Anchor, until: Instant): Keyframe[]
   const frames: Keyframe[] = [];
   let metres = start.metres;
   for (let at = anchor.at; at <= until; at += KEYFRAME_MS) {
-    const reach = reachAt(plan, at);
+    const reach = reachAt(at);
     metres = Math.max(metres, Math.min(furthest, plain ? plain(at) : planned(reach.likely)));
     frames.push({
       at,

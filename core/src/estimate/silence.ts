@@ -15,10 +15,12 @@ const UNREPORTED_DEPARTURE_SHARE = 0.1;
 
 /** Bands of drift, in multiples of the typical one. Student's t gives their chances, because long hold-ups happen. */
 const DRIFT_EDGES = Array.from({ length: 31 }, (_, i) => Math.sinh((i - 18) / 5));
-const DRIFT_BANDS = DRIFT_EDGES.slice(1).map((edge, i) => {
-  const drift = (DRIFT_EDGES[i]! + edge) / 2;
-  return { drift, chance: (edge - DRIFT_EDGES[i]!) / (1 + drift ** 2 / 3) ** 2 };
-});
+const DRIFTS = DRIFT_EDGES.slice(1).map((edge, i) => (DRIFT_EDGES[i]! + edge) / 2);
+const DRIFT_CHANCES = DRIFTS.map((drift, i) => (DRIFT_EDGES[i + 1]! - DRIFT_EDGES[i]!) / (1 + drift ** 2 / 3) ** 2);
+
+/** Enough to last until a train turns stale. */
+const TICK_MS = 5 * SECOND_MS;
+const TICKS = 200;
 
 /** How far through its plan a train has got, as times of that plan: the likeliest, and an 80% range. */
 export interface Reach {
@@ -27,29 +29,38 @@ export interface Reach {
   readonly most: Instant;
 }
 
-/** The chance of having heard nothing from a train that has got as far as `reached` in its plan. */
-function chanceOfSilence({ coming }: Plan, reached: Instant): number {
-  let chance = 1;
-  for (let i = 0; i < coming.length && coming[i]!.at < reached; i++) {
-    const { step, at } = coming[i]!;
+/** The chance of having heard nothing from a train, by how many ticks of its plan it has got through. */
+function chancesOfSilence({ times, coming }: Plan): Float64Array {
+  const chances = new Float64Array(TICKS).fill(1);
+  coming.forEach(({ step, at }, i) => {
     // A stop counts once: if its arrival goes unreported, so will its departure.
-    if (step.pointIndex === coming[i - 1]?.step.pointIndex) continue;
-    const unreported = step.kind === 'departure' ? UNREPORTED_DEPARTURE_SHARE : UNREPORTED_SHARE;
-    chance *= 1 - (1 - unreported) * Math.min(1, (reached - at) / REPORT_LAG_MS);
-  }
-  return chance;
+    if (i > 0 && step.pointIndex === coming[i - 1]!.step.pointIndex) return;
+    const reported = 1 - (step.kind === 'departure' ? UNREPORTED_DEPARTURE_SHARE : UNREPORTED_SHARE);
+    const dueMs = at - times[0]!;
+    for (let tick = Math.ceil(dueMs / TICK_MS); tick < TICKS; tick++) {
+      chances[tick]! *= 1 - reported * Math.min(1, (tick * TICK_MS - dueMs) / REPORT_LAG_MS);
+    }
+  });
+  return chances;
 }
 
 /** Silence is evidence: each point that should have reported by now makes it likelier that the train is short of it. */
-export function reachAt(plan: Plan, now: Instant): Reach {
-  const minutes = Math.max(0, now - plan.times[0]!) / MINUTE_MS;
+export function reachInSilence(plan: Plan): (now: Instant) => Reach {
+  const silences = chancesOfSilence(plan);
   const factor = plan.hasWorkingTimes ? 1 : PUBLIC_TIMES_DRIFT_FACTOR;
-  const driftMs = factor * (FIRST_DRIFT_MS + GROWING_DRIFT_MS * Math.sqrt(minutes));
-  const cumulative = [0];
-  let total = 0;
-  for (const { drift, chance } of DRIFT_BANDS) {
-    cumulative.push((total += chance * chanceOfSilence(plan, now + drift * driftMs)));
-  }
-  const quantile = (share: number) => now + interpolate(cumulative, DRIFT_EDGES, share * total) * driftMs;
-  return { least: quantile(0.1), likely: quantile(0.5), most: quantile(0.9) };
+  const cumulative = DRIFT_EDGES.map(() => 0);
+  return (now) => {
+    const elapsedMs = now - plan.times[0]!;
+    const driftMs = factor * (FIRST_DRIFT_MS + GROWING_DRIFT_MS * Math.sqrt(Math.max(0, elapsedMs) / MINUTE_MS));
+    let total = 0;
+    for (let band = 0; band < DRIFTS.length; band++) {
+      const tick = Math.min(TICKS - 1, Math.max(0, (elapsedMs + DRIFTS[band]! * driftMs) / TICK_MS + 0.5)) | 0;
+      cumulative[band + 1] = total += DRIFT_CHANCES[band]! * silences[tick]!;
+    }
+    return {
+      least: now + driftMs * interpolate(cumulative, DRIFT_EDGES, 0.1 * total),
+      likely: now + driftMs * interpolate(cumulative, DRIFT_EDGES, 0.5 * total),
+      most: now + driftMs * interpolate(cumulative, DRIFT_EDGES, 0.9 * total),
+    };
+  };
 }

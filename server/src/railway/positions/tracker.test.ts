@@ -7,8 +7,10 @@ import {
   publicRun,
   STRAIGHT_LINE,
 } from '@train-times/core/estimate/runs.fixtures';
-import { decodePath, lengthMetres } from '@train-times/core/geometry/path';
+import { decodePath, lengthMetres, poseAlong } from '@train-times/core/geometry/path';
+import { distanceMetres } from '@train-times/core/geometry/place';
 import { describe, expect, it, vi } from 'vitest';
+import { bundledGeography } from './geography.ts';
 import { routeOf } from './route.ts';
 import { Tracker } from './tracker.ts';
 
@@ -31,6 +33,14 @@ describe('a position', () => {
       lastReport: { name: '0', event: 'departed', at: '2027-01-07T10:00:00.000Z' },
       call: { scheduled: '10:25', expected: 'On time', arrivesAt: '2027-01-07T10:10:00.000Z', platform: '2' },
     });
+  });
+
+  it('is halfway along the real track at 10:05, having left at 10:00 and being expected at 10:10', () => {
+    const real = bundledGeography();
+    const run = publicRun([0, null, '10:00=', { crs: 'RHD' }], [1, '10:10', null, { crs: 'DNT' }]);
+    const [position] = new Tracker(real).positions([callOf(run)], at('10:05'));
+    const [track] = real.route(run.points.map(real.placeOf));
+    expect(distanceMetres(position, poseAlong(track, lengthMetres(track) / 2))).toBeLessThan(0.2);
   });
 
   it.each([
