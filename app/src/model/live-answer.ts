@@ -6,6 +6,9 @@ import type { Api, ApiFailure } from './api';
 export const REFRESH_MS = 30 * SECOND_MS;
 const RETRY_MS = 5 * SECOND_MS;
 
+/** Fetches a path. Knowing the answer that is `held`, it may ask only for what has changed. */
+type Request<Answer> = (api: Api, path: string, held: Answer | undefined) => Promise<Answer>;
+
 /**
  * The server's answer for a path, as observable state. The path may depend on other observables; answers are kept by
  * path, so a slow one for the last station is never taken for this one's.
@@ -13,12 +16,14 @@ const RETRY_MS = 5 * SECOND_MS;
 export class LiveAnswer<Answer> {
   private readonly api: Api;
   private readonly path: () => string | null;
+  private readonly request: Request<Answer>;
   private readonly news = createAtom('LiveAnswer');
   private lastFailure: ApiFailure | null = null;
 
-  constructor(api: Api, path: () => string | null) {
+  constructor(api: Api, path: () => string | null, request: Request<Answer> = (_, to) => api.request(to)) {
     this.api = api;
     this.path = path;
+    this.request = request;
   }
 
   /** The last good answer, even if a later request has failed. */
@@ -60,7 +65,7 @@ export class LiveAnswer<Answer> {
   private options(path: string | null): QueryObserverOptions<Answer, ApiFailure> {
     return {
       queryKey: [path],
-      queryFn: path === null ? skipToken : () => this.api.request<Answer>(path),
+      queryFn: path === null ? skipToken : () => this.request(this.api, path, this.api.answers.getQueryData([path])),
       refetchInterval: ({ state }) => (state.error?.status === null ? RETRY_MS : REFRESH_MS),
       staleTime: RETRY_MS,
       retry: false,
