@@ -1,7 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Canvas, Picture, useTypeface, type SkTypeface } from '@shopify/react-native-skia';
-import type { Point } from '@train-times/core/map/plane';
+import type { Box, Point } from '@train-times/core/map/plane';
 import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAppModel } from '../model/app-model';
@@ -18,6 +18,7 @@ import type { TrackerStore } from './tracker-store';
 interface Props {
   store: TrackerStore;
   rig: CameraRig;
+  hiddenBoxes: () => Box[];
 }
 
 /** The drawn map. Everything that imports Skia is behind this file. */
@@ -27,15 +28,21 @@ export default memo(function MapCanvas(props: Props) {
   return regular && strong && <LetteredCanvas {...props} regular={regular} strong={strong} />;
 });
 
-function LetteredCanvas({ store, rig, regular, strong }: Props & Record<'regular' | 'strong', SkTypeface>) {
+function LetteredCanvas({
+  store,
+  rig,
+  hiddenBoxes,
+  regular,
+  strong,
+}: Props & Record<'regular' | 'strong', SkTypeface>) {
   const model = useAppModel();
   const colours = useMapColours();
   const { fontScale } = useWindowDimensions();
   const scene = useScene();
   const cartographer = useMemo(() => {
     const lettering = new Lettering(regular, strong, fontScale, colours);
-    return new Cartographer({ model, store, viewport: rig.viewport, scene, colours, lettering });
-  }, [model, store, rig, scene, colours, regular, strong, fontScale]);
+    return new Cartographer({ model, store, viewport: rig.viewport, scene, colours, lettering, hiddenBoxes });
+  }, [model, store, rig, hiddenBoxes, scene, colours, regular, strong, fontScale]);
   useWatch(cartographer);
 
   const picture = useFrames(rig, scene);

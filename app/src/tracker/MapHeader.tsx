@@ -45,7 +45,7 @@ export const MapHeader = observer(function MapHeader({ store }: { store: Tracker
 });
 
 const styles = StyleSheet.create({
-  header: { width: '100%', maxWidth: 420, gap: space.s, padding: space.s },
+  header: { gap: space.s, padding: space.s },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -36,7 +36,7 @@ export function Sheet({ title, subtitle, emblem, onClose, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  sheet: { flexShrink: 1, width: '100%', maxWidth: 420, padding: 0 },
+  sheet: { flexShrink: 1, padding: 0 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -16,6 +16,7 @@ import { ScaleBar } from './ScaleBar';
 import { Selection } from './Selection';
 import { TrackerStore } from './tracker-store';
 import { TrainList } from './TrainList';
+import { useFurniture } from './use-furniture';
 
 const MapCanvas = lazyWithSkia(() => import('./MapCanvas'));
 
@@ -26,20 +27,29 @@ export default observer(function Tracker() {
   useEffect(() => store.connect(), [store]);
   useWatch(store.live);
   const { rig, onLayout } = useCamera(store);
+  const { mapRef, headerRef, scaleRef, controlsRef, sheetRef, hiddenBoxes } = useFurniture();
   useServiceLink(store);
 
   return (
-    <View onLayout={onLayout} style={[styles.screen, { backgroundColor: useMapColours().land }]}>
+    <View ref={mapRef} onLayout={onLayout} style={[styles.screen, { backgroundColor: useMapColours().land }]}>
       <Suspense>
-        <MapCanvas store={store} rig={rig} />
+        <MapCanvas store={store} rig={rig} hiddenBoxes={hiddenBoxes} />
       </Suspense>
       <View style={[styles.overlay, { marginTop: useSafeAreaInsets().top }]}>
-        <MapHeader store={store} />
-        <View style={styles.instruments}>
-          <ScaleBar viewport={rig.viewport} />
-          <MapControls store={store} rig={rig} />
+        <View ref={headerRef} style={styles.panel}>
+          <MapHeader store={store} />
         </View>
-        {store.isListOpen ? <TrainList store={store} /> : <Selection store={store} />}
+        <View style={styles.instruments}>
+          <View ref={scaleRef}>
+            <ScaleBar viewport={rig.viewport} />
+          </View>
+          <View ref={controlsRef}>
+            <MapControls store={store} rig={rig} />
+          </View>
+        </View>
+        <View ref={sheetRef} style={[styles.panel, styles.sheet]}>
+          {store.isListOpen ? <TrainList store={store} /> : <Selection store={store} />}
+        </View>
       </View>
     </View>
   );
@@ -58,6 +68,8 @@ function useServiceLink(store: TrackerStore): void {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   overlay: { flex: 1, gap: space.s, padding: space.m, pointerEvents: 'box-none' },
+  panel: { width: '100%', maxWidth: 420 },
+  sheet: { flexShrink: 1 },
   instruments: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,8 +1,8 @@
 import type { TrainMarker, TrainPosition } from '@train-times/core/api/positions';
 import { router } from 'expo-router';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
-import Navigation from 'lucide-react-native/icons/navigation';
 import Radio from 'lucide-react-native/icons/radio';
 import Route from 'lucide-react-native/icons/route';
 import { observer } from 'mobx-react-lite';
@@ -48,7 +48,7 @@ export const TrainCard = observer(function TrainCard({ store, train }: { store: 
           <Chip
             role="switch"
             label="Follow"
-            glyph={Navigation}
+            glyph={LocateFixed}
             isOn={store.isFollowing}
             onPress={() => store.toggleFollowing()}
           />
@@ -69,7 +69,7 @@ const Facts = observer(function Facts({ detail, isStale }: { detail: TrainPositi
     : `Probably within ${formatDistance(uncertaintyMetres, preferences.current.units)} of here`;
   return (
     <View style={styles.facts}>
-      {station && <Fact glyph={CircleDot} words={callWords(call, station.name)} />}
+      {station && <Fact glyph={MapPin} words={callWords(call, station.name)} />}
       <Fact glyph={Radio} words={lastReport ? reportWords(lastReport, now) : 'No report of this train yet'} />
       <Fact glyph={MoveHorizontal} words={doubt} />
     </View>

@@ -5,7 +5,9 @@ const light = {
   water: '#CBDFEC',
   shore: '#B1CADB',
   land: '#F7F6F2',
-  track: '#A6ACB6',
+  track: '#A9AFB9',
+  platform: '#E4E1D8',
+  route: '#3B424E',
   tag: '#FFFFFF',
   user: '#1A6DF0',
   shadow: '#10121640',
@@ -24,11 +26,13 @@ export type MapColours = typeof light;
 
 const dark: MapColours = {
   ...palettes.dark,
-  water: '#09121C',
-  shore: '#26333F',
-  land: '#1A1D22',
-  track: '#565D69',
-  tag: '#2F333B',
+  water: '#142333',
+  shore: '#24394E',
+  land: '#0F1114',
+  track: '#4C535F',
+  platform: '#22262D',
+  route: '#D3D7DE',
+  tag: '#2A2E35',
   user: '#5B9DFF',
   shadow: '#00000099',
   markers: {
@@ -37,7 +41,7 @@ const dark: MapColours = {
     bad: { fill: '#FF6A61', glyph: '#2E0503' },
     muted: { fill: '#99A0AC', glyph: '#14161A' },
   },
-  lines: { northern: '#D5D8DE', piccadilly: '#4169E1', metropolitan: '#C42A80', district: '#159447' },
+  lines: { northern: '#8E949E', piccadilly: '#4169E1', metropolitan: '#C42A80', district: '#159447' },
 };
 
 export const mapColours = { light, dark };

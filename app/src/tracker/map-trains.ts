@@ -64,8 +64,13 @@ export class MapTrains {
   /** Each train once, from the answer that says most about it. */
   get all(): TrainMarker[] {
     if (this.isUnavailable) return [];
-    const trains = [...this.ofAreas, this.ofStation, this.ofService].flatMap((source) => source.trains);
-    return [...new Map(trains.map((train) => [train.runKey, train])).values()];
+    const tracked = this.ofService.trains;
+    // Its run key changes when the server changes source, so the tracked train is matched by its id too.
+    const trackedId = tracked.length > 0 && this.wanted.serviceId();
+    const others = [...this.ofAreas, this.ofStation]
+      .flatMap(({ trains }) => trains)
+      .filter(({ serviceId }) => serviceId !== trackedId);
+    return [...new Map([...others, ...tracked].map((train) => [train.runKey, train])).values()];
   }
 
   get route(): Pick<RouteAnswer, 'paths' | 'calls'> | null {

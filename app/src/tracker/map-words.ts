@@ -16,8 +16,11 @@ export function countWords(trains: number): string {
   return trains === 1 ? '1 train' : `${trains === 0 ? 'No' : trains.toLocaleString('en-GB')} trains`;
 }
 
-/** "East Croydon 08:12 · Expected 08:15 · Platform 4". */
+/** "East Croydon at 08:15 · Platform 4", with the best time that is known. */
 export function callWords({ scheduled, expected, platform }: NonNullable<TrainPosition['call']>, name: string): string {
-  const isRetimed = expected.includes(':') && expected !== scheduled;
-  return dotted(`${name} ${scheduled}`, isRetimed && `Expected ${expected}`, platform && `Platform ${platform}`);
+  const time = expected === 'On time' ? scheduled : expected;
+  return dotted(
+    time.includes(':') ? `${name} at ${time}` : `${name}, booked for ${scheduled}`,
+    platform && `Platform ${platform}`,
+  );
 }

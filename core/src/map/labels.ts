@@ -5,14 +5,16 @@ export interface LabelRequest {
   readonly key: string;
   readonly at: Point;
   readonly size: Size;
-  /** How far from `at` the label may stand, best first. */
-  readonly gaps: readonly number[];
+  /** How far from `at` the label stands. */
+  readonly gap: number;
+  /** It goes without a place rather than hide more than this. */
+  readonly mostClutter: number;
 }
 
 export interface Surroundings {
   /** A label first appears only where the whole of it is inside this. */
   readonly frame: Box;
-  /** Markers, which no label may cover. */
+  /** What no label may touch. */
   readonly obstacles: readonly Box[];
   /** How much of the drawing a box would hide. */
   readonly clutter: (box: Box) => number;
@@ -23,7 +25,7 @@ export interface Surroundings {
 /** By key, the way from each labelled thing to its label's top left corner. */
 export type Arrangement = ReadonlyMap<string, Point>;
 
-const SPACING_POINTS = 3;
+const SPACING_POINTS = 5;
 /** Right, left, above and below, then the corners. */
 const SIDES = [
   { x: 1, y: 0 },
@@ -59,18 +61,15 @@ function bestOffset(request: LabelRequest, taken: readonly Box[], { frame, clutt
   const kept = previous.get(request.key);
   if (kept && isFree(labelBox(request, kept))) return kept;
 
-  for (const gap of request.gaps) {
-    const [clearest] = SIDES.map((side) => offsetTowards(side, gap, request.size))
-      .map((offset) => ({ offset, box: labelBox(request, offset) }))
-      .filter(({ box }) => encloses(frame, box) && isFree(box))
-      .map(({ offset, box }, order) => ({ offset, cost: clutter(box) + order }))
-      .sort((a, b) => a.cost - b.cost);
-    if (clearest) return clearest.offset;
-  }
-  return null;
+  const [clearest] = SIDES.map((side) => offsetTowards(side, request))
+    .map((offset) => ({ offset, box: labelBox(request, offset) }))
+    .filter(({ box }) => encloses(frame, box) && isFree(box))
+    .map(({ offset, box }, order) => ({ offset, cost: clutter(box) + order }))
+    .sort((a, b) => a.cost - b.cost);
+  return clearest && clearest.cost <= request.mostClutter ? clearest.offset : null;
 }
 
-function offsetTowards(side: Point, gap: number, { width, height }: Size): Point {
+function offsetTowards(side: Point, { gap, size: { width, height } }: LabelRequest): Point {
   // A corner label tucks in a little, so that it looks no further away than one at the side.
   const rise = side.x === 0 ? gap : gap / 3;
   return { x: side.x * gap + ((side.x - 1) * width) / 2, y: side.y * rise + ((side.y - 1) * height) / 2 };

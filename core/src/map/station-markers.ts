@@ -12,7 +12,7 @@ const ROLES = {
   city: { markedFrom: 0, namedFrom: 0 },
   town: { markedFrom: 6.25, namedFrom: 6.25 },
   hub: { markedFrom: 8, namedFrom: 8 },
-  rail: { markedFrom: 9.75, namedFrom: 10 },
+  rail: { markedFrom: 9.75, namedFrom: 10.25 },
   undergroundHub: { markedFrom: 11, namedFrom: 11.75 },
   underground: { markedFrom: 11, namedFrom: 12.5 },
 };
@@ -21,7 +21,12 @@ export type StationRole = keyof typeof ROLES;
 const ROLE_ORDER = Object.keys(ROLES);
 const LISTED_ORDER = new Map([...CITIES.keys(), ...TOWNS.keys(), ...HUBS].map((id, order) => [id, order]));
 /** Closer in than this, a town's station goes by its own name. */
-const TOWN_NAMES_BELOW_ZOOM = 9.5;
+const TOWN_NAMES_BELOW_ZOOM = 10;
+
+/** The parts of "London Victoria" and "Sutton (Surrey)" that only say where they are. */
+const PLAIN_FROM_THE_MAP = /^London (?!Bridge|Fields|Road)| \(.*\)$/g;
+/** Further out than this, an Underground station leaves its site's name to the rail station. */
+const SHARED_NAMES_FROM_ZOOM = 15;
 
 export interface StationMarker {
   readonly station: Station;
@@ -59,9 +64,12 @@ export class StationMarkers {
 
 /** Null where the zoom is too far out for a name. */
 export function nameAt(zoom: number, { station, role }: StationMarker): string | null {
-  if (zoom < ROLES[role].namedFrom) return null;
+  const sharesSite = station.type === 'underground' && station.interchanges.length > 0;
+  if (zoom < (sharesSite ? SHARED_NAMES_FROM_ZOOM : ROLES[role].namedFrom)) return null;
   const standsForTown = (role === 'city' || role === 'town') && zoom < TOWN_NAMES_BELOW_ZOOM;
-  return standsForTown ? (CITIES.get(station.id) ?? TOWNS.get(station.id)!) : station.name;
+  return standsForTown
+    ? (CITIES.get(station.id) ?? TOWNS.get(station.id)!)
+    : station.name.replace(PLAIN_FROM_THE_MAP, '');
 }
 
 function roleOf({ id, type, lines }: Station, { homeId, callIds }: Highlights): StationRole {

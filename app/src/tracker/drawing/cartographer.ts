@@ -3,7 +3,7 @@ import type { TrainMarker } from '@train-times/core/api/positions';
 import type { Station } from '@train-times/core/api/stations';
 import { isSameViewport, toScreen, worldInView, type Viewport } from '@train-times/core/map/camera';
 import { hitTest } from '@train-times/core/map/hit-test';
-import { boxAround, type Point } from '@train-times/core/map/plane';
+import { boxAround, type Box, type Point } from '@train-times/core/map/plane';
 import { toWorld } from '@train-times/core/map/projection';
 import { autorun, computed, observable, runInAction, type IComputedValue } from 'mobx';
 import type { SharedValue } from 'react-native-reanimated';
@@ -33,6 +33,8 @@ interface Parts {
   readonly scene: Scene;
   readonly colours: MapColours;
   readonly lettering: Lettering;
+  /** Where cards and buttons cover the map. */
+  readonly hiddenBoxes: () => Box[];
 }
 
 /** Works on the JavaScript thread, between frames, to keep the scene right for the store and the camera. */
@@ -129,6 +131,6 @@ export class Cartographer {
     const now = this.parts.model.clock.now();
     if (now >= this.trains.get().validUntil) runInAction(() => this.lastTurnedStaleAt.set(now));
     const trains = this.trains.get().atFullSize(viewport, now);
-    this.labels.update(viewport, { geography: this.geography.get(), trains, now });
+    this.labels.update(viewport, { geography: this.geography.get(), trains, hidden: this.parts.hiddenBoxes(), now });
   }
 }

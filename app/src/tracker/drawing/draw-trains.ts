@@ -10,7 +10,10 @@ import { SPRITE_PIXELS_PER_POINT, SPRITE_POINTS } from './paint-sprites';
 import type { SceneTrains } from './scene';
 
 const SELECTED_SIZE = 1.3;
-const STRETCH_OPACITY = 0.32;
+const STRETCH_STROKES = [
+  { widthPoints: 22, opacity: 0.22 },
+  { widthPoints: 7, opacity: 1 },
+];
 
 /** The stretch of track that the selected train is probably on. */
 export function drawStretch(canvas: SkCanvas, easel: Easel, viewport: Viewport, trains: SceneTrains, now: Instant) {
@@ -25,8 +28,11 @@ export function drawStretch(canvas: SkCanvas, easel: Easel, viewport: Viewport, 
   });
   const path = builder.detach();
   easel.stretchPaint.setColor(colour);
-  easel.stretchPaint.setAlphaf(STRETCH_OPACITY);
-  canvas.drawPath(path, easel.stretchPaint);
+  for (const { widthPoints, opacity } of STRETCH_STROKES) {
+    easel.stretchPaint.setStrokeWidth(widthPoints);
+    easel.stretchPaint.setAlphaf(opacity);
+    canvas.drawPath(path, easel.stretchPaint);
+  }
   path.dispose();
   builder.dispose();
 }
@@ -40,7 +46,7 @@ export function drawTrains(canvas: SkCanvas, easel: Easel, viewport: Viewport, t
   const scale = worldPoints(zoom);
   const origin = toScreen(viewport, { x: 0, y: 0 });
   const dartSize = interpolate(zoom, [5, 8, 11], [0.62, 0.95, 1.3], 'clamp');
-  const fullSize = interpolate(zoom, [8.5, 12], [0.75, 1], 'clamp');
+  const fullSize = interpolate(zoom, [9, 12], [0.7, 1], 'clamp');
   const margin = SPRITE_POINTS.body;
   const sprites: SkRect[] = [];
 

@@ -1,7 +1,5 @@
 import { BlendMode, PaintStyle, Skia, StrokeCap, StrokeJoin, type SkRSXform } from '@shopify/react-native-skia';
 
-const STRETCH_WIDTH_POINTS = 20;
-
 /** The Skia objects that every frame uses again. */
 export function makeEasel() {
   'worklet';
@@ -15,7 +13,6 @@ export function makeEasel() {
   tilePaint.setBlendMode(BlendMode.Src);
   const stretchPaint = Skia.Paint();
   stretchPaint.setStyle(PaintStyle.Stroke);
-  stretchPaint.setStrokeWidth(STRETCH_WIDTH_POINTS);
   stretchPaint.setStrokeCap(StrokeCap.Round);
   stretchPaint.setStrokeJoin(StrokeJoin.Round);
   return {

@@ -2,7 +2,7 @@ import type { Station } from '@train-times/core/api/stations';
 import { toScreen, worldInView, worldUnder, type Viewport } from '@train-times/core/map/camera';
 import type { Target } from '@train-times/core/map/hit-test';
 import { arrangeLabels, labelBox, lengthInside, type LabelRequest } from '@train-times/core/map/labels';
-import { boxAround, boxAt, grown, type Box } from '@train-times/core/map/plane';
+import { boxAround, boxAt, distanceBetween, grown, type Box } from '@train-times/core/map/plane';
 import { toWorld, worldPoints } from '@train-times/core/map/projection';
 import { nameAt, type StationMarker } from '@train-times/core/map/station-markers';
 import type { Instant } from '@train-times/core/time/instant';
@@ -14,8 +14,25 @@ import type { PlacedLabel, Scene } from './scene';
 import type { TrainOnScreen } from './train-layer';
 
 const MOST_STATION_LABELS = 120;
-const MOST_TRAIN_LABELS = 14;
+const MOST_TRAIN_LABELS = 10;
 const EDGE_POINTS = 4;
+/** A name stands off from its station by up to this much, to clear a train that is there. */
+const WIDEST_GAP_POINTS = 24;
+/** A minor station's name is left out rather than laid across more line than this. */
+const MINOR_CLUTTER_POINTS = 24;
+const PRECEDENCE = {
+  home: 0,
+  destination: 0,
+  selectedTrain: 1,
+  call: 2,
+  city: 2,
+  town: 3,
+  hub: 3,
+  train: 4,
+  rail: 5,
+  undergroundHub: 5,
+  underground: 5,
+};
 const TRAIN_RADIUS_POINTS = { ordinary: 12, selected: 16 };
 /** Letters are set on whole pixels, which on a coarse screen would space them unevenly. */
 const LABEL_PIXELS_PER_POINT = Math.max(2, PIXELS_PER_POINT);
@@ -30,6 +47,7 @@ interface Label extends LabelRequest, Wording {
 interface Subjects {
   readonly geography: Geography;
   readonly trains: readonly TrainOnScreen[];
+  readonly hidden: readonly Box[];
   readonly now: Instant;
 }
 
@@ -47,12 +65,12 @@ export class LabelLayer {
     this.lettering = lettering;
   }
 
-  update(viewport: Viewport, { geography, trains, now }: Subjects): void {
+  update(viewport: Viewport, { geography, trains, hidden, now }: Subjects): void {
     const { zoom } = viewport;
     const stations = geography.stations.markedIn(worldInView(viewport), zoom).slice(0, MOST_STATION_LABELS);
     const labels = [
       ...trains.slice(0, MOST_TRAIN_LABELS).map((train) => this.trainLabel(train, now)),
-      ...stations.flatMap((marker) => this.stationLabel(marker, viewport) ?? []),
+      ...stations.flatMap((marker) => this.stationLabel(marker, viewport, trains) ?? []),
     ].sort((a, b) => a.precedence - b.precedence);
 
     // The best side for a name changes with the scale, so each zoom level starts afresh.
@@ -60,7 +78,7 @@ export class LabelLayer {
     this.zoomLevel = Math.round(zoom);
     const arrangement = arrangeLabels(labels, {
       frame: grown(boxAt({ x: 0, y: 0 }, viewport), -EDGE_POINTS),
-      obstacles: trains.map((train) => boxAround(train.at, trainRadius(train))),
+      obstacles: [...hidden, ...trains.map((train) => boxAround(train.at, trainRadius(train)))],
       clutter: (box) => clutterUnder(box, viewport, geography),
       previous: new Map(previous.map(([key, { drawn }]) => [key, drawn.offset])),
     });
@@ -86,20 +104,25 @@ export class LabelLayer {
     this.show(new Map());
   }
 
-  private stationLabel(marker: StationMarker, viewport: Viewport): Label | null {
+  private stationLabel(marker: StationMarker, viewport: Viewport, trains: readonly TrainOnScreen[]): Label | null {
     const { station, role, at } = marker;
     const name = nameAt(viewport.zoom, marker);
     if (name === null) return null;
     const wording = this.lettering.station(name, role);
+    const precedence = PRECEDENCE[role];
+    const onScreen = toScreen(viewport, at);
+    const clearOfTrains = trains
+      .map((train) => distanceBetween(train.at, onScreen) + trainRadius(train) + 1)
+      .filter((gap) => gap <= WIDEST_GAP_POINTS);
     return {
       ...wording,
       key: `${station.id} ${wording.look}`,
-      at: toScreen(viewport, at),
-      // The second leaves room for a train that stands at the station.
-      gaps: [markerRadius(role, viewport.zoom) + 2, TRAIN_RADIUS_POINTS.selected + 1],
+      at: onScreen,
+      gap: Math.max(markerRadius(role, viewport.zoom) + 2.5, ...clearOfTrains),
+      mostClutter: precedence < PRECEDENCE.rail ? Infinity : MINOR_CLUTTER_POINTS,
       anchor: at,
       station,
-      precedence: role === 'home' || role === 'destination' ? 0 : role === 'call' || role === 'city' ? 2 : 4,
+      precedence,
     };
   }
 
@@ -110,10 +133,11 @@ export class LabelLayer {
       ...wording,
       key: `${train.runKey} ${wording.look}`,
       at,
-      gaps: [trainRadius(onScreen) + 1],
+      gap: trainRadius(onScreen) + 1,
+      mostClutter: Infinity,
       anchor: motion,
       station: null,
-      precedence: isSelected ? 1 : 3,
+      precedence: PRECEDENCE[isSelected ? 'selectedTrain' : 'train'],
     };
   }
 
@@ -137,7 +161,7 @@ export class LabelLayer {
 /** The points of line that a box would hide. The selected route counts for more, and so does a station. */
 function clutterUnder(box: Box, viewport: Viewport, { track, route, stations }: Geography): number {
   const { zoom } = viewport;
-  const ground = worldUnder(viewport, grown(box, 2));
+  const ground = worldUnder(viewport, grown(box, 1));
   const length =
     lengthInside(ground, track.linesIn(ground, zoom)) + 3 * lengthInside(ground, route.linesIn(ground, zoom));
   return length * worldPoints(zoom) + 60 * stations.markedIn(ground, zoom).length;

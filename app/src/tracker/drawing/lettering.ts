@@ -59,19 +59,22 @@ export class Lettering {
   /** A tag with the destination and, unless the train is on time, what is wrong. */
   train(train: TrainMarker, now: Instant): Wording {
     const { colours } = this;
-    const font = this.fonts.strong;
+    const { strong: font, plain } = this.fonts;
     const { tone, words } = positionStatus(train, now);
     const remark = tone === 'good' ? '' : `  ${words.replace(/^(\d+) min late$/, '+$1')}`;
     const em = font.getSize();
     const start = { x: SHADOW_POINTS + 0.7 * em, y: SHADOW_POINTS + 1.23 * em };
-    const nameWidth = widthOf(train.destinationName, font);
-    const size = { width: nameWidth + widthOf(remark, font) + 2 * start.x, height: 1.75 * em + 2 * SHADOW_POINTS };
+    const nameX = start.x + widthOf('to ', plain);
+    const remarkX = nameX + widthOf(train.destinationName, font);
+    const size = { width: remarkX + widthOf(remark, font) + start.x, height: 1.75 * em + 2 * SHADOW_POINTS };
     const paint = (pen: Pen) => {
       const tag = grown(boxAt({ x: 0, y: 0 }, size), -SHADOW_POINTS);
       pen.capsule(tag, { colour: colours.shadow, isBlurred: true });
       pen.capsule(tag, { colour: colours.tag });
-      pen.text(train.destinationName, start, font, { colour: colours.ink });
-      if (remark) pen.text(remark, { ...start, x: start.x + nameWidth }, font, { colour: colours[tone] });
+      // Without the "to", a destination would read as the name of the place beneath it.
+      pen.text('to ', start, plain, { colour: colours.muted });
+      pen.text(train.destinationName, { ...start, x: nameX }, font, { colour: colours.ink });
+      if (remark) pen.text(remark, { ...start, x: remarkX }, font, { colour: colours[tone] });
     };
     return { look: `${train.destinationName} ${tone}${remark}`, size, paint };
   }

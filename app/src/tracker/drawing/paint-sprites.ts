@@ -7,14 +7,14 @@ import type { Sprites, SpriteSheet } from './scene';
 
 /** A little finer than the screen, so that a sprite stays sharp when it is turned or enlarged. */
 export const SPRITE_PIXELS_PER_POINT = Math.ceil(PIXELS_PER_POINT * 1.3);
-export const SPRITE_POINTS = { dart: 16, body: 44, glyph: 16 };
+export const SPRITE_POINTS = { dart: 16, body: 48, glyph: 16 };
 export const MARK_ORDER = Object.keys(MARKS) as Mark[];
 
 const CELL_POINTS = SPRITE_POINTS.body;
 const COLUMNS = { dart: 0, body: 1, glyph: 2 };
 
 // Each outline points north, about its own middle.
-const BODY = 'M0 -16.5L7.7 -6.4A10 10 0 1 1 -7.7 -6.4Z';
+const BODY = 'M0 -10A10 10 0 0 1 0 10A10 10 0 0 1 0 -10ZM0 -18.5L6.6 -9.6A11.6 11.6 0 0 0 -6.6 -9.6Z';
 const DROP = 'M0 -6.6L3.3 -2.6A4.2 4.2 0 1 1 -3.3 -2.6Z';
 /** Too small for a glyph, so the status is in the shape. */
 const DARTS: Record<Mark, { outline: string; inlay?: string }> = {

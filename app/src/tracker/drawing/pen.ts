@@ -1,5 +1,6 @@
 import {
   BlurStyle,
+  ClipOp,
   FillType,
   PaintStyle,
   Skia,
@@ -39,6 +40,15 @@ export class Pen {
   from({ x, y }: Point, draw: () => void): void {
     this.canvas.save();
     this.canvas.translate(x, y);
+    draw();
+    this.canvas.restore();
+  }
+
+  /** Draws only inside a circle. */
+  within({ x, y }: Point, radius: number, draw: () => void): void {
+    const circle = Skia.RRectXY(Skia.XYWHRect(x - radius, y - radius, 2 * radius, 2 * radius), radius, radius);
+    this.canvas.save();
+    this.canvas.clipRRect(circle, ClipOp.Intersect, true);
     draw();
     this.canvas.restore();
   }

@@ -12,7 +12,7 @@ import type { SceneTrains, SpriteSheet } from './scene';
 
 /** More trains than one station has. They need a closer zoom before there is room for them at full size. */
 const CROWD = 100;
-const FULL_SIZE_FROM_ZOOM = { few: 8.5, crowd: 11 };
+const FULL_SIZE_FROM_ZOOM = { few: 9, crowd: 11 };
 
 export interface TrainOnScreen extends MovingTrain {
   readonly at: Point;
@@ -32,10 +32,11 @@ export class TrainLayer {
   private readonly trains: readonly MovingTrain[];
 
   constructor(trains: readonly MovingTrain[], selected: MovingTrain | null, { sheet, colours }: Look, now: Instant) {
-    // Trouble is drawn over good running, so that a crowd never hides it.
+    const isCrowd = trains.length > CROWD;
+    // Trouble is drawn on top, except in a crowd, where that would make a whole city look late.
     const marked = trains
       .map((moving) => ({ moving, mark: MARK_ORDER.indexOf(markOf(moving.train, now)) }))
-      .sort((a, b) => Number(a.moving === selected) - Number(b.moving === selected) || a.mark - b.mark);
+      .sort((a, b) => Number(a.moving === selected) - Number(b.moving === selected) || (isCrowd ? 0 : a.mark - b.mark));
     this.trains = marked.map(({ moving }) => moving);
     this.scene = {
       fleet: packFleet(
@@ -44,7 +45,7 @@ export class TrainLayer {
       ),
       marks: new Uint8Array(marked.map(({ mark }) => mark)),
       sheet,
-      fullSizeFromZoom: FULL_SIZE_FROM_ZOOM[trains.length > CROWD ? 'crowd' : 'few'],
+      fullSizeFromZoom: FULL_SIZE_FROM_ZOOM[isCrowd ? 'crowd' : 'few'],
       selected: selected && {
         motion: selected.motion,
         colour: Skia.Color(colours.markers[MARKS[markOf(selected.train, now)].tone].fill),
