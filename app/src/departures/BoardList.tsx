@@ -1,13 +1,12 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Station } from '@train-times/core/api/stations';
 import { railClock } from '@train-times/core/time/rail-time';
 import Info from 'lucide-react-native/icons/info';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Freshness } from '../model/freshness';
 import { FeedCredit } from '../ui/FeedCredit';
 import { LastUpdated } from '../ui/LastUpdated';
+import { List, type ListProps } from '../ui/List';
 import { Notice } from '../ui/Notice';
 import { PullToRefresh } from '../ui/PullToRefresh';
 import { space } from '../ui/theme';
@@ -15,44 +14,26 @@ import type { BoardStore } from './board-store';
 import { BoardHeader } from './BoardHeader';
 import { EmptyBoard } from './EmptyBoard';
 
-interface Props<Row> extends Pick<FlashListProps<Row>, 'renderItem' | 'getItemType'> {
+interface Props<Row> extends Pick<ListProps<Row>, 'data' | 'keyExtractor' | 'renderItem' | 'getItemType'> {
   board: BoardStore;
   station: Station;
   freshness: Freshness;
-  rows: Row[];
-  keyOf: (row: Row) => string;
 }
 
 /** What every board has around its rows: the header, pull to refresh, the empty states, the credit and the data's age. */
-export const BoardList = observer(function BoardList<Row>({
-  board,
-  station,
-  freshness,
-  rows,
-  keyOf,
-  ...rendering
-}: Props<Row>) {
+export const BoardList = observer(function BoardList<Row>({ board, station, freshness, ...rows }: Props<Row>) {
   const { answer, path } = board;
-  const list = useRef<FlashListRef<Row>>(null);
-  const [isScrolled, setIsScrolled] = useState(false);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [path]);
   return (
     <>
-      <FlashList
-        {...rendering}
-        ref={list}
-        testID="board"
-        data={rows}
-        keyExtractor={keyOf}
-        // Further down, the rows being read hold still as trains above them leave. At the top, the header does.
-        maintainVisibleContentPosition={{ disabled: !isScrolled }}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      <List
+        {...rows}
+        subject={path}
         refreshControl={<PullToRefresh onRefresh={() => board.live.refresh()} />}
         ListHeaderComponent={<BoardHeader board={board} station={station} freshness={freshness} />}
         ListEmptyComponent={<EmptyBoard board={board} freshness={freshness} />}
         ListFooterComponent={
           <View style={styles.footer}>
-            {answer?.listedUntil !== undefined && rows.length > 0 && (
+            {answer?.listedUntil !== undefined && rows.data.length > 0 && (
               <Notice
                 glyph={Info}
                 tone="muted"

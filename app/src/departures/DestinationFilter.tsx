@@ -10,6 +10,7 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { radius, space, usePalette } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { useRoomForText } from '../ui/use-room-for-text';
 import type { BoardStore } from './board-store';
 
 export const DestinationFilter = observer(function DestinationFilter({
@@ -27,7 +28,7 @@ export const DestinationFilter = observer(function DestinationFilter({
     router.navigate(`/destination?from=${station.id}`);
   };
   return (
-    <View style={[styles.filter, { backgroundColor: usePalette().well }]}>
+    <View style={[styles.filter, useRoomForText(170), { backgroundColor: usePalette().well }]}>
       <Touchable label={label} onPress={pick} style={styles.choice}>
         <Icon glyph={ArrowRight} colour={colour} size={18} />
         <Text variant="strong" colour={colour} style={styles.name}>

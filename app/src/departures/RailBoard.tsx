@@ -18,8 +18,8 @@ export const RailBoard = observer(function RailBoard({ board, station }: { board
       board={board}
       station={station}
       freshness={freshness}
-      rows={railRows(board.answer?.departures ?? [], { now, isLive, walkMinutes })}
-      keyOf={({ departure }) => departure.serviceId}
+      data={railRows(board.answer?.departures ?? [], { now, isLive, walkMinutes })}
+      keyExtractor={({ departure }) => departure.serviceId}
       renderItem={({ item }) => <DepartureRow {...item} isLive={isLive} toName={toName} />}
     />
   );

@@ -8,6 +8,7 @@ import { SettingsButton } from '../settings/SettingsButton';
 import { FavouriteStar } from '../stations/FavouriteStar';
 import { STATION_TYPES } from '../stations/station-types';
 import { Badge } from '../ui/Badge';
+import { Chip } from '../ui/Chip';
 import { formatDistance } from '../ui/format-distance';
 import { IconButton } from '../ui/IconButton';
 import { dotted } from '../ui/phrases';
@@ -28,7 +29,7 @@ export const StationHeading = observer(function StationHeading({
   station: Station;
 }) {
   const { units } = useAppModel().preferences.current;
-  const { metresAway, walkMinutes, isNearest, isLocating } = board;
+  const { metresAway, walkMinutes, isNearest, isLocating, interchanges } = board;
   const whereabouts =
     metresAway === null
       ? isNearest && (isLocating ? 'Finding you…' : 'Can’t find you')
@@ -46,9 +47,19 @@ export const StationHeading = observer(function StationHeading({
         <FavouriteStar station={station} />
         <SettingsButton />
       </View>
-      <Text role="heading" aria-level={1} variant="title" style={styles.name}>
-        {station.name}
-      </Text>
+      <View style={styles.title}>
+        <Text role="heading" aria-level={1} variant="title" style={styles.name}>
+          {station.name}
+        </Text>
+        {interchanges.map((other) => (
+          <Chip
+            key={other.id}
+            label={interchanges.length > 1 ? other.name : STATION_TYPES[other.type].network}
+            glyph={STATION_TYPES[other.type].glyph}
+            onPress={() => board.showStation(other)}
+          />
+        ))}
+      </View>
     </>
   );
 });
@@ -56,5 +67,12 @@ export const StationHeading = observer(function StationHeading({
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingLeft: space.l, paddingBottom: 0 },
   facts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
-  name: { paddingHorizontal: space.l },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+    paddingHorizontal: space.l,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,15 +1,13 @@
 import type { Departure, Journey } from '@train-times/core/api/departures';
 import { parseTimeOfDay, railClock } from '@train-times/core/time/rail-time';
+import { COACHES_AT } from '../service/coach-words';
 import { formatMinutes } from '../ui/format-time';
 import { dotted } from '../ui/phrases';
 import type { Tone } from '../ui/theme';
+import { toneAsOf } from '../ui/tone-as-of';
 import { trainStatus } from '../ui/train-status';
 
-export const VEHICLE_NAMES = { train: 'Train', bus: 'Bus', ferry: 'Ferry' };
-
-export const coachCount = (count: number) => `${count} ${count === 1 ? 'coach' : 'coaches'}`;
-
-/** What stands under the time. Good news loses its colour when it is no longer live; a warning keeps it. */
+/** What stands under the time. */
 export function expectedStatus(
   { expected, lateMinutes, isCancelled }: Departure,
   isLive: boolean,
@@ -17,16 +15,16 @@ export function expectedStatus(
   const { tone } = trainStatus({ lateMinutes: lateMinutes ?? 0, isCancelled, isDelayUnknown: expected === 'Delayed' });
   const isTime = parseTimeOfDay(expected) !== null;
   return {
-    tone: expected === 'No report' || (tone === 'good' && !isLive) ? 'muted' : tone,
+    tone: expected === 'No report' ? 'muted' : toneAsOf(tone, isLive),
     words: isTime ? `Exp ${expected}` : expected,
     spokenWords: isTime ? `expected ${expected}` : expected,
   };
 }
 
-export function viaWords({ destinations }: Departure): string {
-  const vias = destinations.flatMap(({ via }) => via ?? []);
-  const isShared = vias.length === destinations.length && new Set(vias).size === 1;
-  return isShared ? vias[0]! : dotted(...destinations.map(({ name, via }) => via && `${name} ${via}`));
+/** Each place that heads the row, with its own via text. */
+export function placesOf({ originName, destinations }: Departure): { name: string; via: string | null }[] {
+  if (originName) return [{ name: `From ${originName}`, via: null }];
+  return destinations.map(({ name, via }, index) => ({ name: index === 0 ? name : `& ${name}`, via }));
 }
 
 export function platformWords({ platform, formerPlatform }: Departure): string {
@@ -42,7 +40,7 @@ export function arrivalWords({ arrivesAt, isArrivalUncertain, minutes }: Journey
 }
 
 function portionAdvice({ end, destinationName, dividesAtName }: NonNullable<Journey['portion']>): string {
-  return `Travel in the ${end ? `${end} coaches` : `${destinationName} portion`}: divides at ${dividesAtName}`;
+  return `${end ? COACHES_AT[end] : `${destinationName} portion`} only: divides at ${dividesAtName}`;
 }
 
 /** What could put a passenger on this train in the wrong place. */
@@ -55,6 +53,11 @@ export function warningsOf(departure: Departure, toName: string | null): { tone:
     journey?.portion && portionAdvice(journey.portion),
   ];
   return warnings.flatMap((words) => (words ? { tone: 'warning', words } : []));
+}
+
+/** Every reason opens with the same few words, which a row has no room for. */
+export function shortReason(reason: string): string {
+  return reason.replace(/^This (?:train|service) has been (\w)/, (_, initial: string) => initial.toUpperCase());
 }
 
 export const leaveWords = (minutes: number) => (minutes === 0 ? 'Leave now' : `Leave in ${formatMinutes(minutes)}`);

@@ -4,7 +4,10 @@ import type { Instant } from '@train-times/core/time/instant';
 
 /** How long a train stays on an old board after its time, in case it was held up. */
 const GRACE_MINUTES = { timed: 5, delayed: 60 };
-const LONGEST_HINT_MINUTES = 15;
+/** A late train can make up this much of its forecast. */
+const RECOVERY_MINUTES = 2;
+const DOOR_TO_TRAIN_MINUTES = 2;
+const MOST_WALKING_HINTS = 3;
 
 export interface RailRow {
   readonly departure: Departure;
@@ -20,29 +23,26 @@ interface Circumstances {
   readonly walkMinutes: number | null;
 }
 
-/** A late train can make up time, so the walk is planned for the booked departure for as long as that can be met. */
-function spareMinutes(departure: Departure, now: Instant, walkMinutes: number): number | null {
-  if (departure.isCancelled || departure.journey?.isCallCancelled) return null;
-  const spareFor = (at: string) => minutesBetween(now, Date.parse(at)) - walkMinutes;
-  if (spareFor(departure.expectedAt ?? departure.scheduledAt) < 0) return null;
-  return Math.max(0, spareFor(departure.scheduledAt));
+/** How long the user can wait before setting off. Null if the train cannot be caught, or is of no use. */
+function spareMinutes(departure: Departure, minutesAway: number, walkMinutes: number): number | null {
+  const spare = minutesAway - walkMinutes - DOOR_TO_TRAIN_MINUTES;
+  if (departure.isCancelled || departure.journey?.isCallCancelled || spare < 0) return null;
+  const recovery = Math.min(RECOVERY_MINUTES, Math.max(0, departure.lateMinutes ?? 0));
+  return Math.max(0, spare - recovery);
 }
 
-/** The rows of a rail board. The walking hint goes on the first train that can be caught, and on those soon after. */
+/** The rows of a rail board. The first few trains that can be reached on foot say when to set off. */
 export function railRows(departures: readonly Departure[], { now, isLive, walkMinutes }: Circumstances): RailRow[] {
   const rows: RailRow[] = [];
-  let hasHinted = false;
+  let hints = 0;
   for (const departure of departures) {
-    const overdue = isLive ? 0 : minutesBetween(Date.parse(departure.expectedAt ?? departure.scheduledAt), now);
+    const minutesAway = minutesBetween(now, Date.parse(departure.expectedAt ?? departure.scheduledAt));
+    const overdue = isLive ? 0 : -minutesAway;
     if (overdue > GRACE_MINUTES[departure.expected === 'Delayed' ? 'delayed' : 'timed']) continue;
-    const spare = walkMinutes === null ? null : spareMinutes(departure, now, walkMinutes);
-    const isHinted: boolean = spare !== null && (!hasHinted || spare <= LONGEST_HINT_MINUTES);
-    hasHinted ||= isHinted;
-    rows.push({
-      departure,
-      mayHaveGone: overdue > 0 && !departure.isCancelled,
-      leaveInMinutes: isHinted ? spare : null,
-    });
+    const wantsHint = walkMinutes !== null && hints < MOST_WALKING_HINTS;
+    const leaveInMinutes = wantsHint ? spareMinutes(departure, minutesAway, walkMinutes) : null;
+    if (leaveInMinutes !== null) hints++;
+    rows.push({ departure, mayHaveGone: overdue > 0 && !departure.isCancelled, leaveInMinutes });
   }
   return rows;
 }

@@ -1,16 +1,18 @@
+import { coachCount } from '../service/coach-words';
 import { dotted, spoken } from '../ui/phrases';
 import type { Tone } from '../ui/theme';
 import {
   arrivalWords,
-  coachCount,
   expectedStatus,
   leaveWords,
+  placesOf,
   platformWords,
-  VEHICLE_NAMES,
-  viaWords,
+  shortReason,
   warningsOf,
 } from './departure-words';
 import type { RailRow } from './rail-rows';
+
+const VEHICLE_NAMES = { bus: 'Bus', ferry: 'Ferry' };
 
 function badgesOf({ departure: { vehicle, journey, originName }, mayHaveGone }: RailRow) {
   const badges: { label: string; tone: Tone }[] = [];
@@ -23,20 +25,20 @@ function badgesOf({ departure: { vehicle, journey, originName }, mayHaveGone }: 
 /** Everything that a row says, and all of it again as one sentence for a screen reader. */
 export function rowWords(row: RailRow, isLive: boolean, toName: string | null) {
   const { departure, leaveInMinutes } = row;
-  const { scheduled, originName, destinationName, operator, carriages, journey, reason } = departure;
+  const { scheduled, originName, operator, carriages, journey, reason } = departure;
   const words = {
     status: expectedStatus(departure, isLive),
-    place: originName ? `From ${originName}` : destinationName,
-    via: originName ? '' : viaWords(departure),
+    places: placesOf(departure),
     arrival: journey && arrivalWords(journey),
     train: dotted(operator, carriages !== null && coachCount(carriages)),
     warnings: warningsOf(departure, toName),
+    reason: reason ? shortReason(reason) : null,
     badges: badgesOf(row),
     leave: leaveInMinutes === null ? null : leaveWords(leaveInMinutes),
   };
+  const destinations = words.places.map(({ name, via }) => (via ? `${name} ${via}` : name)).join(' ');
   const label = spoken(
-    originName ? `${scheduled} from ${originName}` : `${scheduled} to ${destinationName}`,
-    words.via,
+    originName ? `${scheduled} from ${originName}` : `${scheduled} to ${destinations}`,
     words.status.spokenWords,
     !departure.isCancelled && platformWords(departure),
     ...words.badges.map((badge) => badge.label),
@@ -44,7 +46,9 @@ export function rowWords(row: RailRow, isLive: boolean, toName: string | null) {
     words.arrival,
     words.leave,
     words.train,
-    reason,
+    words.reason,
   );
   return { ...words, label };
 }
+
+export type RowWords = ReturnType<typeof rowWords>;

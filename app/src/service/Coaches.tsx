@@ -41,7 +41,7 @@ function loadingWords(coaches: Coach[]): string | null {
   const least = Math.min(...loadings);
   const quietest = coaches.filter(({ loadingPercent }) => loadingPercent === least).map(({ label }) => label);
   const key = 'Shading shows how full each coach is.';
-  return quietest.length === loadings.length ? key : `${key} Most room in ${quietest.join(', ')}.`;
+  return quietest.length === loadings.length ? key : `Most room in coach ${quietest.join(' or ')}. ${key}`;
 }
 
 /** The train, coach by coach, each filled as far as it is loaded. */

@@ -1,21 +1,11 @@
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../ui/Icon';
-import { radius, usePalette, type Tone } from '../ui/theme';
-import type { TrainPlace } from './progress';
-
-/** A length of the line: still to be run, behind the train or not to be run at all, or beyond the end. */
-export type Stretch = 'ahead' | 'spent' | 'none';
-
-export interface DiagramLineProps {
-  above: Stretch;
-  below: Stretch;
-  /** The train, if it is at this point or on its way here. */
-  train: (TrainPlace & { tone: Tone }) | null;
-}
+import { radius, usePalette } from '../ui/theme';
+import type { DiagramRow } from './diagram';
 
 /** One point's share of the line diagram. */
-export function DiagramLine({ above, below, train, isPass }: DiagramLineProps & { isPass: boolean }) {
+export function DiagramLine({ row: { point, above, below, train } }: { row: DiagramRow }) {
   const palette = usePalette();
   const colours = { ahead: palette.ink, spent: palette.hairline, none: 'transparent' };
   const isAhead = above === 'ahead' || below === 'ahead';
@@ -24,7 +14,7 @@ export function DiagramLine({ above, below, train, isPass }: DiagramLineProps & 
     <View style={styles.column}>
       <View style={[styles.stretch, { backgroundColor: colours[above] }]} />
       <View style={[styles.stretch, { backgroundColor: colours[below] }]} />
-      <View style={[styles.stop, isPass && styles.pass, mark]} />
+      <View style={[styles.stop, point.isPass && styles.pass, mark]} />
       {train && (
         <View
           style={[

@@ -1,8 +1,8 @@
 import type { Formation } from '@train-times/core/api/service';
 import { StyleSheet, View } from 'react-native';
-import { coachCount } from '../departures/departure-words';
 import { Text } from '../ui/Text';
 import { radius, space, usePalette } from '../ui/theme';
+import { coachCount } from './coach-words';
 import { Coaches } from './Coaches';
 
 function factsOf(formation: Formation) {

@@ -7,17 +7,18 @@ import { TrainRow } from './TrainRow';
 type FormingTrain = NonNullable<ServiceDetail['formedBy']>;
 
 function arrivalStatus({ scheduled, expected, lateMinutes, hasArrived }: FormingTrain['arrival']) {
+  if (expected === 'No report') return { tone: 'muted', words: expected } as const;
   const [isCancelled, isDelayUnknown] = [expected === 'Cancelled', expected === 'Delayed'];
   const { tone, words } = trainStatus({ lateMinutes: lateMinutes ?? 0, isCancelled, isDelayUnknown });
-  const verb = hasArrived ? 'Arrived' : lateMinutes === null ? 'Due in' : 'Gets in';
-  return { tone, words: dotted(`${verb} at ${lateMinutes ? expected : scheduled}`, words) };
+  const arrival = hasArrived ? 'Has arrived' : `Due in at ${lateMinutes ? expected : scheduled}`;
+  return { tone, words: dotted(arrival, words) };
 }
 
 /** The incoming service whose train becomes this one. */
 export function FormedBy({ train }: { train: FormingTrain }) {
   return (
     <>
-      <SectionHeading title="This train comes in as" />
+      <SectionHeading title="Formed by" />
       <TrainRow train={train} status={arrivalStatus(train.arrival)} />
     </>
   );

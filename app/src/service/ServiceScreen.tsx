@@ -1,12 +1,10 @@
-import type { ServiceDetail } from '@train-times/core/api/service';
 import { router, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { observer } from 'mobx-react-lite';
+import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { ScrollView, StyleSheet } from 'react-native';
 import { freshnessOf } from '../model/freshness';
-import { useLiveAnswer } from '../model/use-live-answer';
 import { useNow } from '../model/use-now';
 import { shareLink } from '../platform/share/share-link';
 import { Button } from '../ui/Button';
@@ -15,6 +13,7 @@ import { FeedCredit } from '../ui/FeedCredit';
 import { IconButton } from '../ui/IconButton';
 import { LastUpdated } from '../ui/LastUpdated';
 import { LoadingRows } from '../ui/LoadingRows';
+import { Page } from '../ui/Page';
 import { PullToRefresh } from '../ui/PullToRefresh';
 import { RefreshButton } from '../ui/RefreshButton';
 import { Screen } from '../ui/Screen';
@@ -23,10 +22,11 @@ import { Unavailable } from '../ui/Unavailable';
 import { RailService } from './RailService';
 import { serviceName } from './service-name';
 import { servicePath } from './service-path';
+import { useService } from './use-service';
 
 export const ServiceScreen = observer(function ServiceScreen() {
-  const path = servicePath(String(useLocalSearchParams().id));
-  const live = useLiveAnswer<ServiceDetail>(path);
+  const serviceId = String(useLocalSearchParams().id);
+  const live = useService(serviceId);
   const freshness = freshnessOf(live, useNow());
   const refresh = () => live.refresh();
   const service = live.answer;
@@ -37,11 +37,11 @@ export const ServiceScreen = observer(function ServiceScreen() {
     return (
       <Screen>
         <ScreenHeader title="Service" />
-        <ScrollView contentContainerStyle={styles.fill}>
+        <Page>
           {isUnknown && <UnknownService />}
           {hasFailed && !isUnknown && <Unavailable cause={freshness} onRetry={refresh} />}
           {!hasFailed && <LoadingRows label="Loading the service" />}
-        </ScrollView>
+        </Page>
       </Screen>
     );
   }
@@ -49,10 +49,14 @@ export const ServiceScreen = observer(function ServiceScreen() {
     <Screen>
       <ScreenHeader title="Service">
         <RefreshButton freshness={freshness} onRefresh={refresh} />
-        <IconButton label="Share this service" glyph={Share} onPress={() => shareLink(serviceName(service), path)} />
+        <IconButton
+          label="Share this service"
+          glyph={Share}
+          onPress={() => shareLink(serviceName(service), servicePath(serviceId))}
+        />
       </ScreenHeader>
-      <ScrollView key={path} refreshControl={<PullToRefresh onRefresh={refresh} />}>
-        <RailService service={service} />
+      <ScrollView key={serviceId} refreshControl={<PullToRefresh onRefresh={refresh} />}>
+        <RailService service={{ ...service, stale: freshness !== 'live' }} />
         <FeedCredit network={service.mode} />
       </ScrollView>
       <SafeAreaView edges={['bottom']}>
@@ -69,5 +73,3 @@ function UnknownService() {
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

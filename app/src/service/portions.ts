@@ -1,12 +1,11 @@
 import type { ServiceDetail } from '@train-times/core/api/service';
+import { COACHES_AT } from './coach-words';
 
 type Portion = ServiceDetail['portions'][number];
 
-const COACHES = { front: 'Front coaches', rear: 'Rear coaches' };
-
 /** "Rear coaches to Bognor Regis". The feed does not always say which end. */
 export function portionName({ kind, end, vehicle, callingPoints }: Portion): string {
-  const part = kind === 'links' ? `Connecting ${vehicle}` : end ? COACHES[end] : 'Portion';
+  const part = kind === 'links' ? `Connecting ${vehicle}` : end ? COACHES_AT[end] : 'Portion';
   const farEnd = callingPoints.at(kind === 'joins' ? 0 : -1);
   return farEnd ? `${part} ${kind === 'joins' ? 'from' : 'to'} ${farEnd.name}` : part;
 }

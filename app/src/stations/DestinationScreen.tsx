@@ -14,7 +14,8 @@ import { Screen } from '../ui/Screen';
 import { goBack, ScreenHeader } from '../ui/ScreenHeader';
 import { SearchField } from '../ui/SearchField';
 import { favouriteStations } from './favourites';
-import { SearchResults, StationList } from './StationList';
+import { SearchResults } from './SearchResults';
+import { StationList } from './StationList';
 import { StationRow } from './StationRow';
 import { useStationSearch } from './use-station-search';
 
@@ -27,10 +28,10 @@ export const DestinationScreen = observer(function DestinationScreen() {
 const Picker = observer(function Picker({ from }: { from: Station }) {
   const model = useAppModel();
   const [text, setText] = useState('');
-  const matches = useStationSearch(text, from.type);
+  const canBeDestination = ({ id, type }: Station) => type === from.type && id !== from.id;
+  const matches = useStationSearch(text, from.type)?.filter(canBeDestination);
   const { answer } = useLiveAnswer<DeparturesAnswer>(apiPath('/departures', { station: from.id }));
 
-  const canBeDestination = ({ id, type }: Station) => type === from.type && id !== from.id;
   const terminusIds = new Set(answer?.departures.flatMap(({ destinations }) => destinations.map(({ id }) => id)));
   const termini = model.stations.directory.all.filter(({ id }) => terminusIds.has(id));
   const choose = ({ id }: Station) => {
@@ -42,9 +43,15 @@ const Picker = observer(function Picker({ from }: { from: Station }) {
   return (
     <Screen>
       <ScreenHeader title={`From ${from.name} to…`} />
-      <SearchField label="Station name or code" value={text} onChangeText={setText} autoFocus />
+      <SearchField
+        label="Station name or code"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={() => matches?.[0] && choose(matches[0])}
+        autoFocus
+      />
       {matches ? (
-        <SearchResults stations={matches.filter(canBeDestination)} renderRow={renderRow} />
+        <SearchResults stations={matches} renderRow={renderRow} />
       ) : (
         <StationList
           sections={[

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Station } from '@train-times/core/api/stations';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { EmptyState } from '../ui/EmptyState';
+import { List } from '../ui/List';
+import { UNDER_A_KEYBOARD } from '../ui/SearchField';
 import { SectionHeading } from '../ui/SectionHeading';
 
 interface Section {
@@ -17,7 +16,7 @@ export function StationList({ sections, footer }: { sections: Section[]; footer:
     section.stations.length === 0 ? [] : [null, ...section.stations].map((station) => ({ section, station })),
   );
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={({ section, station }) => `${section.title} ${station?.id ?? ''}`}
       getItemType={({ section, station }) => (station ? section.title : 'heading')}
@@ -25,20 +24,8 @@ export function StationList({ sections, footer }: { sections: Section[]; footer:
         station ? section.renderRow(station) : <SectionHeading title={section.title} />
       }
       ListFooterComponent={footer}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
-    />
-  );
-}
 
-export function SearchResults({ stations, renderRow }: Omit<Section, 'title'>) {
-  const advice = 'Check the spelling, or try a three-letter code such as KGX.';
-  return (
-    <StationList
-      sections={[{ title: 'Results', stations, renderRow }]}
-      footer={stations.length === 0 ? <EmptyState glyph={SearchX} title="No station matches" advice={advice} /> : null}
+      {...UNDER_A_KEYBOARD}
     />
   );
 }

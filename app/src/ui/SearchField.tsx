@@ -1,17 +1,26 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { textStyles } from './Text';
 import { radius, space, TARGET_POINTS, usePalette } from './theme';
+
+/** For the list under a search field: its rows stay in reach, and take the first tap, while the keyboard is open. */
+export const UNDER_A_KEYBOARD = {
+  keyboardShouldPersistTaps: 'handled',
+  // A browser would drop the focus on any scroll, even one caused by the results changing.
+  keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
+  automaticallyAdjustKeyboardInsets: true,
+} as const;
 
 interface Props {
   /** Also the placeholder. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onSubmitEditing?: () => void;
   autoFocus?: boolean;
 }
 
