@@ -1,9 +1,11 @@
-import type { Portion } from '@train-times/core/railway/run';
+import type { Portion, TimingPoint } from '@train-times/core/railway/run';
 import type { Association, Visit } from '../../feeds/push-port/updates.ts';
 import { isSameVisit } from '../../feeds/push-port/visit.ts';
 import type { ShownTrain, Stop } from './shown.ts';
 
 export type FindTrain = (rid: string) => ShownTrain | null;
+
+const pointsOf = ({ stops }: ShownTrain) => stops.map(({ point }) => point);
 
 /** The stop at which a visit is made, or the one before if the service is suppressed there; otherwise -1. */
 export function stopIndexOf({ schedule: { visits }, stops }: ShownTrain, visit: Visit): number {
@@ -11,11 +13,14 @@ export function stopIndexOf({ schedule: { visits }, stops }: ShownTrain, visit: 
   return stops.findLastIndex((stop) => soFar.includes(stop.visit));
 }
 
-/** The live associations by which a train comes from, or becomes part of, another. */
-export function associationsInto(train: ShownTrain, ...kinds: Association['kind'][]): Association[] {
+/** Those of some kinds that will go ahead, with the train on the given side. */
+export function liveAssociations(
+  train: ShownTrain,
+  side: 'main' | 'other',
+  kinds: Association['kind'][],
+): Association[] {
   return (train.associations ?? []).filter(
-    ({ kind, other, isCancelled, isDeleted }) =>
-      kinds.includes(kind) && other.rid === train.rid && !isCancelled && !isDeleted,
+    (one) => kinds.includes(one.kind) && one[side].rid === train.rid && !one.isCancelled && !one.isDeleted,
   );
 }
 
@@ -33,27 +38,28 @@ export function portionsOf(train: ShownTrain, find: FindTrain): Portion[] {
     if (!partner) continue;
     const [atIndex, meetsAt] = [stopIndexOf(train, main), stopIndexOf(partner, other)];
     if (atIndex < 0 || meetsAt < 0) continue;
-    const stops = kind === 'joins' ? partner.stops.slice(0, meetsAt + 1) : partner.stops.slice(meetsAt);
+    const points = kind === 'joins' ? pointsOf(partner).slice(0, meetsAt + 1) : pointsOf(partner).slice(meetsAt);
     portions.push({
       kind,
       atIndex,
-      points: stops.map(({ point }) => point),
+      points,
       vehicle: partner.schedule.vehicle,
       end: kind === 'divides' ? endDetachedAt(train.stops[atIndex]!) : null,
-      isCancelled: isCancelled || stops.every(({ point }) => point.kind !== 'call' || point.isCancelled),
+      isCancelled: isCancelled || points.every((point) => point.kind !== 'call' || point.isCancelled),
     });
   }
   return portions.sort((a, b) => a.atIndex - b.atIndex);
 }
 
-/** A train that ends by joining another carries its passengers on, so its stops run on along the other's. */
-export function throughStopsOf(train: ShownTrain, find: FindTrain): readonly Stop[] {
-  const [join] = associationsInto(train, 'joins');
-  const onward = join && find(join.main.rid);
-  if (!onward) return train.stops;
-  const [endsAt, meetsAt] = [stopIndexOf(train, join.other), stopIndexOf(onward, join.main)];
-  const [last, meeting] = [train.stops[endsAt], onward.stops[meetsAt]];
-  if (!last || last.point.isCancelled || last.visit.tiploc !== meeting?.visit.tiploc) return train.stops;
-  const joined = { ...last, point: { ...last.point, departure: meeting.point.departure ?? last.point.departure } };
-  return [...train.stops.slice(0, endsAt), joined, ...onward.stops.slice(meetsAt + 1)];
+/** A train that ends by joining another carries its passengers on, so its points run on along the other's. */
+export function throughPointsOf(train: ShownTrain, find: FindTrain): TimingPoint[] {
+  const own = pointsOf(train);
+  const [join] = liveAssociations(train, 'other', ['joins']);
+  const main = join && find(join.main.rid);
+  if (!main) return own;
+  const [endsAt, meetsAt] = [stopIndexOf(train, join.other), stopIndexOf(main, join.main)];
+  const [last, meeting] = [own[endsAt], main.stops[meetsAt]?.point];
+  if (!last || last.isCancelled || last.tiploc !== meeting?.tiploc) return own;
+  const joined = { ...last, departure: meeting.departure ?? last.departure };
+  return [...own.slice(0, endsAt), joined, ...pointsOf(main).slice(meetsAt + 1)];
 }

@@ -24,7 +24,9 @@ function loadingFor(train: ShownTrain, stop: Stop) {
 }
 
 /** What a train is made of at one of its stops. */
-export function formationAt(train: ShownTrain, stop: Stop, planned: PlannedFormation | null): Formation | null {
+export function formationAt(train: ShownTrain, index: number, planned: PlannedFormation | null): Formation | null {
+  const stop = train.stops[index];
+  if (!stop) return null;
   const loading = loadingFor(train, stop);
   const coaches = coachesAt(train, stop.visit).map((coach) => ({
     ...coach,

@@ -7,7 +7,7 @@ import type { Train } from './train.ts';
 const KEPT_AFTER_END_MS = 6 * HOUR_MS;
 /** News can come as long before a schedule as the timetable reaches ahead. */
 const SCHEDULE_AWAITED_MS = 48 * HOUR_MS;
-const QUICKLY = { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } };
+const QUICKLY = { chunkSize: 2048, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } };
 
 /**
  * A train as it is kept, in the database and in memory: compressed, beside the little that is needed to find it. Most of
@@ -21,6 +21,8 @@ export interface PackedTrain {
   readonly endsAt: Instant;
   /** Its headcode key and the TIPLOC of each call, with spaces between. */
   readonly keys: string;
+  /** The rids of the trains that it divides from, joins or links with. */
+  readonly partners?: readonly string[];
   readonly base64: string;
 }
 
@@ -38,11 +40,15 @@ function worstDelayMs({ reports = [] }: Train): number {
 export function pack(train: Train): PackedTrain {
   const { rid, schedule } = train;
   const calls = schedule?.visits.filter(({ kind }) => kind === 'call') ?? [];
+  const partners = train.associations?.flatMap(({ kind, main, other }) =>
+    kind === 'forms' ? [] : (main.rid === rid ? other : main).rid,
+  );
   return {
     rid,
     startsAt: schedule?.startsAt ?? null,
     endsAt: schedule ? schedule.endsAt + worstDelayMs(train) : train.firstHeardAt + SCHEDULE_AWAITED_MS,
     keys: [headcodeKey(schedule?.headcode), ...calls.map(({ tiploc }) => tiploc)].join(' '),
+    partners,
     base64: brotliCompressSync(JSON.stringify(train), QUICKLY).toString('base64'),
   };
 }

@@ -20,6 +20,11 @@ export class Railway implements RailSource {
     return this.stream?.isComplete() ?? false;
   }
 
+  /** Changes whenever news may have changed a station's boards. Null while that cannot be told. */
+  revisionAt(crs: string): number | null {
+    return this.stream?.isComplete() ? this.stream.revisionAt(crs) : null;
+  }
+
   async board(crs: string, kind: BoardKind): Promise<Sourced<StationCalls & { readonly boards: BoardKind[] }>> {
     const { value, ...age } = await (kind === 'departures'
       ? this.departures(crs)

@@ -1,16 +1,16 @@
 import type { BoardKind } from '@train-times/core/api/departures';
 import type { Call } from '@train-times/core/railway/run';
 import { formatServiceId, serviceRefOf, type ServiceRef } from '@train-times/core/railway/service-id';
-import { isReported } from '@train-times/core/railway/timings';
+import { isReported, likelyAt, pointOf, reaching } from '@train-times/core/railway/timings';
 import { HOUR_MS, MINUTE_MS, type Clock } from '@train-times/core/time/instant';
 import type { RailSource, ServiceCall, Sourced, StationCalls } from '../source.ts';
-import { associationsInto, stopIndexOf } from './associations.ts';
 import { formationAt, type FindPlannedFormation } from './formation.ts';
 import type { PackedTrain } from './packed-train.ts';
 import type { Replica } from './replica.ts';
-import { Services, type Service } from './services.ts';
+import { firstCallOf, type Service, type StationCall } from './service.ts';
+import { Services } from './services.ts';
 import type { Period, StreamState } from './state.ts';
-import { around, boardPeriod, callsAt, onBoard, type StationCall } from './station-calls.ts';
+import { around, boardPeriod, callsAt, onBoard } from './station-calls.ts';
 import { hasTheDay } from './status.ts';
 
 const RUNNING_MARGIN_MS = 10 * MINUTE_MS;
@@ -24,8 +24,10 @@ function wasKnownAs(ref: ServiceRef, { run, index }: Call): boolean {
 }
 
 /** Once it has reached the train that it joins, there is only that one to show. */
-const hasJoinedAnother = ({ train: { stops }, run: { points } }: Service) =>
-  points.length > stops.length && points.slice(stops.length - 1).some(isReported);
+function hasJoinedAnother({ run: { points }, calls }: Service): boolean {
+  const join = calls.find(({ call, point }) => point !== pointOf(call));
+  return join !== undefined && points.slice(join.call.index).some(isReported);
+}
 
 /** Answers from this server's copy of the stream. While that is incomplete, the answers are marked stale. */
 export class StreamSource implements RailSource {
@@ -52,6 +54,10 @@ export class StreamSource implements RailSource {
     return this.state.status.heardAt !== null && hasTheDay(this.state.status, this.clock.now());
   }
 
+  revisionAt(crs: string): number {
+    return this.state.revisionAt(crs);
+  }
+
   departures(crs: string): Promise<Sourced<StationCalls>> {
     return this.board(crs, 'departures');
   }
@@ -65,20 +71,25 @@ export class StreamSource implements RailSource {
 
   async trainsAround(crs: string): Promise<Sourced<readonly Call[]>> {
     const now = this.clock.now();
-    return this.sourced(around(await this.listedCallsAt(crs, boardPeriod('departures', now)), now));
+    const calls = around(await this.listedCallsAt(crs, boardPeriod('departures', now)), now);
+    return this.sourced(calls.filter(({ run }) => !this.awaitsItsTrain(run.key)));
   }
 
   async service(ref: ServiceRef): Promise<Sourced<ServiceCall> | null> {
-    const calls = await this.callsAt(ref.crs, { from: ref.bookedAt - HOUR_MS, until: ref.bookedAt + HOUR_MS });
+    const period = { from: ref.bookedAt - HOUR_MS, until: ref.bookedAt + HOUR_MS };
+    const calls = (await this.callsAt(ref.crs, period)).map(({ call }) => call);
     const serviceId = formatServiceId(ref);
-    const found =
-      calls.find(({ call }) => call.serviceId === serviceId) ?? calls.find(({ call }) => wasKnownAs(ref, call));
-    if (!found) return null;
+    const call = calls.find((one) => one.serviceId === serviceId) ?? calls.find((one) => wasKnownAs(ref, one));
+    const train = call && this.services.train(call.run.key);
+    if (!train) return null;
 
-    const { call, service, stop } = found;
-    const { uid, startDate } = service.train.schedule;
-    const formation = formationAt(service.train, stop, await this.findPlanned(uid, startDate));
-    return this.sourced({ ...call, serviceId, run: { ...call.run, formation }, formedBy: this.formedBy(service) });
+    const formation = formationAt(
+      train,
+      call.index,
+      await this.findPlanned(train.schedule.uid, train.schedule.startDate),
+    );
+    const formedBy = this.services.formedBy(train.rid);
+    return this.sourced({ ...call, serviceId, run: { ...call.run, formation }, formedBy });
   }
 
   runningTrains(): Sourced<readonly Call[]> {
@@ -86,32 +97,29 @@ export class StreamSource implements RailSource {
   }
 
   trainsWithHeadcode(headcode: string): Sourced<readonly Call[]> {
-    const calls = this.runningAmong(this.state.trainsWithHeadcode(headcode, this.runningPeriod()));
-    return this.sourced(calls.sort((a, b) => (a.serviceId < b.serviceId ? -1 : 1)));
+    return this.sourced(this.runningAmong(this.state.trainsWithHeadcode(headcode, this.runningPeriod())));
   }
 
   private runningPeriod(): Period {
     return { from: this.clock.now() - RUNNING_MARGIN_MS, until: this.clock.now() + RUNNING_MARGIN_MS };
   }
 
+  /** In an order that all servers agree on. */
   private runningAmong(trains: readonly PackedTrain[]): Call[] {
-    return trains.flatMap(({ rid }) => {
+    const rids = trains.map(({ rid }) => rid).sort();
+    return rids.flatMap((rid) => {
       const service = this.services.of(rid);
-      return service?.run.vehicle === 'train' && !hasJoinedAnother(service) ? (service.firstCall() ?? []) : [];
+      if (service?.run.vehicle !== 'train' || hasJoinedAnother(service) || this.awaitsItsTrain(rid)) return [];
+      return firstCallOf(service) ?? [];
     });
   }
 
-  /** The last call of the passenger service whose train, or a part of it, will make this one. */
-  private formedBy({ train, run }: Service): Call | undefined {
-    if (run.points.some(isReported)) return undefined;
-    return associationsInto(train, 'forms', 'divides').flatMap(({ main }) => {
-      const earlier = this.services.of(main.rid);
-      if (!earlier) return [];
-      const stops = earlier.train.stops.slice(0, stopIndexOf(earlier.train, main) + 1);
-      const call = earlier.callAt(stops.findLastIndex(({ point }) => point.kind === 'call'));
-      // An id made at a terminus says little, and two trains can share it.
-      return call ? { ...call, serviceId: (earlier.firstCall() ?? call).serviceId } : [];
-    })[0];
+  /** While its carriages are still on their way as another service, there is nothing of this one to place. */
+  private awaitsItsTrain(rid: string): boolean {
+    const handover = this.services.formedBy(rid);
+    if (!handover || pointOf(handover).isCancelled) return false;
+    const arrival = reaching(pointOf(handover));
+    return arrival.actual === null && (arrival.isDelayUnknown || likelyAt(arrival) > this.clock.now());
   }
 
   private noticesAt(crs: string) {

@@ -28,10 +28,14 @@ export class StreamState {
   reference = new Reference(emptyReference());
   private readonly trains = new Map<string, PackedTrain>();
   private readonly ridsByKey = new Map<string, Set<string>>();
+  private changes = 0;
+  /** The count of changes when anything under a key, or any of `KEYS` but the status, last changed. */
+  private readonly lastChanges = new Map<string, number>();
 
   async takeIn(records: readonly StoredRecord[], revision: number): Promise<void> {
     await eachInSlices(records, ({ key, body }) => {
       const value: unknown = JSON.parse(body);
+      if (key === KEYS.notices || key === KEYS.reference) this.noteChange(key);
       if (key === KEYS.status) this.status = value as Status;
       else if (key === KEYS.notices) this.notices = value as Heard<Notice>[];
       else if (key === KEYS.reference) this.reference = new Reference(value as ReferenceData);
@@ -64,6 +68,21 @@ export class StreamState {
     return this.trainsUnder([headcodeKey(headcode)], period);
   }
 
+  /** A number that changes whenever news may have changed a station's boards. */
+  revisionAt(crs: string): number {
+    const lastChange = (key: string) => this.lastChanges.get(key) ?? 0;
+    return Math.max(
+      lastChange(KEYS.notices),
+      lastChange(KEYS.reference),
+      ...this.reference.tiplocsOf(crs).map(lastChange),
+    );
+  }
+
+  private noteChange(keys: string): void {
+    this.changes++;
+    for (const key of keys.split(' ')) this.lastChanges.set(key, this.changes);
+  }
+
   private trainsUnder(keys: readonly string[], period: Period): PackedTrain[] {
     const found = new Set<PackedTrain>();
     for (const key of keys) {
@@ -78,6 +97,8 @@ export class StreamState {
   private put(train: PackedTrain): void {
     const known = this.trains.get(train.rid);
     this.trains.set(train.rid, train);
+    this.noteChange(train.keys);
+    for (const rid of train.partners ?? []) this.noteChange(this.trains.get(rid)?.keys ?? '');
     if (known?.keys === train.keys) return;
     if (known) this.unindex(known);
     for (const key of train.keys.split(' ')) {
@@ -86,6 +107,7 @@ export class StreamState {
   }
 
   private unindex({ rid, keys }: PackedTrain): void {
+    this.noteChange(keys);
     for (const key of keys.split(' ')) this.ridsByKey.get(key)?.delete(rid);
   }
 }

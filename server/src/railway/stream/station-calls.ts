@@ -1,40 +1,29 @@
 import type { BoardKind } from '@train-times/core/api/departures';
-import type { Call, Timing } from '@train-times/core/railway/run';
+import type { Call, Timing, TimingPoint } from '@train-times/core/railway/run';
 import { likelyAt, plannedAt } from '@train-times/core/railway/timings';
 import { HOUR_MS, MINUTE_MS, type Instant } from '@train-times/core/time/instant';
 import { nearestRailInstant } from '@train-times/core/time/rail-time';
 import { eachInSlices } from './pace.ts';
 import type { PackedTrain } from './packed-train.ts';
-import type { Service, Services } from './services.ts';
-import type { Stop } from './shown.ts';
+import type { StationCall } from './service.ts';
+import type { Services } from './services.ts';
 import type { Period } from './state.ts';
 
 const BOARD_MS = 2 * HOUR_MS;
 /** The night's last trains have left by then, and the morning's first have not. */
 const DAY_ENDS = 3 * HOUR_MS;
-/** Times are whole minutes, and a report takes a moment to come. */
+/** Times are whole minutes, so a train is still due for the rest of its minute. */
 const DUE_MS = MINUTE_MS;
 const JUST_GONE_MS = 10 * MINUTE_MS;
-
-export interface StationCall {
-  readonly call: Call;
-  readonly service: Service;
-  /** The train's own, so that one which ends here by joining another has no departure. */
-  readonly stop: Stop;
-}
 
 /** Every call that these trains make at a station. Twins are numbered in an order that all servers agree on. */
 export async function callsAt(crs: string, trains: readonly PackedTrain[], services: Services): Promise<StationCall[]> {
   const found: StationCall[] = [];
   await eachInSlices(trains, ({ rid }) => {
-    const service = services.of(rid);
-    service?.train.stops.forEach((stop, index) => {
-      const call = stop.point.crs === crs && service.callAt(index);
-      if (call) found.push({ call, service, stop });
-    });
+    for (const call of services.of(rid)?.calls ?? []) if (call.point.crs === crs) found.push(call);
   });
 
-  const rankOf = ({ stop, call }: StationCall) => `${stop.point.departure ? 0 : 1} ${call.run.key}`;
+  const rankOf = ({ point, call }: StationCall) => `${point.departure ? 0 : 1} ${call.run.key}`;
   const numbered = (twin: StationCall, position: number) =>
     position === 0 ? twin : { ...twin, call: { ...twin.call, serviceId: `${twin.call.serviceId}-${position + 1}` } };
   return [...Map.groupBy(found, ({ call }) => call.serviceId).values()].flatMap((twins) =>
@@ -47,28 +36,31 @@ export function boardPeriod(kind: BoardKind, now: Instant): Period {
   return { from: now - JUST_GONE_MS, until: Math.max(now + BOARD_MS, dayEndsAt) };
 }
 
-type Listed = (timing: Timing, stop: Stop) => boolean;
+type Listed = (timing: Timing, point: TimingPoint) => boolean;
 
 function list(calls: readonly StationCall[], event: 'arrival' | 'departure', until: Instant, isListed: Listed): Call[] {
-  const rows = calls.flatMap(({ call, stop }) => {
-    const timing = stop.point[event];
-    return timing?.booked && timing.booked <= until && isListed(timing, stop) ? { call, bookedAt: timing.booked } : [];
+  const rows = calls.flatMap(({ call, point }) => {
+    const timing = point[event];
+    return timing?.booked && timing.booked <= until && isListed(timing, point) ? { call, bookedAt: timing.booked } : [];
   });
   rows.sort((a, b) => a.bookedAt - b.bookedAt || (a.call.serviceId < b.call.serviceId ? -1 : 1));
   return rows.map(({ call }) => call);
 }
 
-const dueAt = (timing: Timing, { point }: Stop) => (point.isCancelled ? plannedAt(timing) : likelyAt(timing));
+function dueAt(timing: Timing, { isCancelled }: TimingPoint): Instant {
+  if (isCancelled) return plannedAt(timing);
+  return timing.isDelayUnknown ? Infinity : likelyAt(timing);
+}
 
 /** The calls that have yet to happen, in booked order. */
 export function onBoard(calls: readonly StationCall[], kind: BoardKind, now: Instant): Call[] {
-  const isAwaited: Listed = (timing, stop) =>
-    timing.actual === null && !timing.isUnreported && (timing.isDelayUnknown || dueAt(timing, stop) + DUE_MS > now);
+  const isAwaited: Listed = (timing, point) =>
+    timing.actual === null && !timing.isUnreported && dueAt(timing, point) + DUE_MS > now;
   return list(calls, kind === 'arrivals' ? 'arrival' : 'departure', boardPeriod(kind, now).until, isAwaited);
 }
 
 /** The departure board's calls, and those that have lately left it. */
 export function around(calls: readonly StationCall[], now: Instant): Call[] {
   const { from, until } = boardPeriod('departures', now);
-  return list(calls, 'departure', until, (timing, stop) => timing.isDelayUnknown || dueAt(timing, stop) >= from);
+  return list(calls, 'departure', until, (timing, point) => dueAt(timing, point) >= from);
 }

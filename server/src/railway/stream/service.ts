@@ -1,0 +1,74 @@
+import type { Call, Run, TimingPoint } from '@train-times/core/railway/run';
+import { formatServiceId, serviceRefOf } from '@train-times/core/railway/service-id';
+import { liveAssociations, portionsOf, stopIndexOf, throughPointsOf, type FindTrain } from './associations.ts';
+import { announcedDestinations } from './destinations.ts';
+import type { Reference } from './reference.ts';
+import type { ShownTrain, Stop } from './shown.ts';
+
+export interface StationCall {
+  readonly call: Call;
+  /** The train's own, so that one which ends here by joining another has no departure. */
+  readonly point: TimingPoint;
+}
+
+/** A train that may be shown, as a run and as calls. */
+export interface Service {
+  readonly run: Run;
+  /** In running order. */
+  readonly calls: readonly StationCall[];
+  /** The rids of the services whose train, or a part of it, makes this one. */
+  readonly formedFrom: readonly string[];
+  /** Its last call before it forms each later service, by that one's rid. */
+  readonly handovers: readonly { readonly rid: string; readonly call: Call | undefined }[];
+}
+
+function runOf(train: ShownTrain, find: FindTrain, reference: Reference): Run {
+  const { vehicle, headcode, operatorCode, cancelCode } = train.schedule;
+  const firstCancelCode = train.stops.find(({ visit }) => visit.cancelCode)?.visit.cancelCode;
+  return {
+    key: train.rid,
+    vehicle,
+    headcode: vehicle === 'train' ? (headcode ?? null) : null,
+    operatorCode,
+    operatorName: reference.operators.get(operatorCode) ?? operatorCode,
+    points: throughPointsOf(train, find),
+    portions: portionsOf(train, find),
+    delayReason: reference.delayReasons.get(train.running?.delayCode) ?? null,
+    cancelReason: reference.cancelReasons.get(cancelCode ?? firstCancelCode) ?? null,
+    formation: null,
+    isLive: true,
+  };
+}
+
+function callOf(run: Run, index: number, { point, visit, report }: Stop, reference: Reference): StationCall | null {
+  const ref = point.kind === 'call' && point.tiploc === run.points[index]?.tiploc && serviceRefOf(run, index);
+  if (!ref) return null;
+  // A reason given for a location overrides the train's.
+  const delayReason = reference.delayReasons.get(report?.delayCode) ?? run.delayReason;
+  const cancelReason = reference.cancelReasons.get(visit.cancelCode) ?? run.cancelReason;
+  const isAsRun = delayReason === run.delayReason && cancelReason === run.cancelReason;
+  const call = {
+    serviceId: formatServiceId(ref),
+    run: isAsRun ? run : { ...run, delayReason, cancelReason },
+    index,
+    destinations: announcedDestinations(run, index, visit.falseDestination, reference),
+  };
+  return { call, point };
+}
+
+export function serviceOf(train: ShownTrain, find: FindTrain, reference: Reference): Service {
+  const run = runOf(train, find, reference);
+  const calls = train.stops.flatMap((stop, index) => callOf(run, index, stop, reference) ?? []);
+  return {
+    run,
+    calls,
+    formedFrom: liveAssociations(train, 'other', ['forms', 'divides']).map(({ main }) => main.rid),
+    handovers: liveAssociations(train, 'main', ['forms', 'divides']).map(({ main, other }) => {
+      const index = stopIndexOf(train, main);
+      return { rid: other.rid, call: calls.findLast(({ call }) => call.index <= index)?.call };
+    }),
+  };
+}
+
+/** Where passengers can first board it. */
+export const firstCallOf = ({ calls }: Service) => calls.find(({ point }) => !point.isCancelled)?.call;
