@@ -35,12 +35,7 @@ export function describeTrain(
   const distance = formatDistance(distanceMetres(place, estimate), units);
   const doubt = formatDistance((estimate.toMetres - estimate.fromMetres) / 2, units);
   const { runKey: id, serviceId, destinationName: destination } = train;
-  const sentence = spoken(
-    `${time} to ${destination}`,
-    status,
-    approach,
-    `about ${distance} away, give or take ${doubt}`,
-  );
+  const sentence = spoken(`${time} ${destination}`, approach, status, `${distance} ± ${doubt}`);
   return { id, serviceId, time, destination, platform, tone, status, approach, distance, doubt, sentence };
 }
 

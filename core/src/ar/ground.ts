@@ -24,3 +24,8 @@ export function beside(spot: Spot, from: Spot, to: Spot, metres: number): Spot {
   const share = metres / (Math.hypot(to.east - from.east, to.north - from.north) || 1);
   return { east: spot.east + (to.north - from.north) * share, north: spot.north - (to.east - from.east) * share };
 }
+
+export function partWay(from: Spot, to: Spot, share: number): Spot {
+  'worklet';
+  return { east: from.east + (to.east - from.east) * share, north: from.north + (to.north - from.north) * share };
+}

@@ -10,6 +10,7 @@ const FIELD_OF_VIEW_DEG = 67;
 
 /** The focal length, in points, of a camera whose picture is enlarged and cropped to cover a view. */
 export function focalPoints(picture: Size, view: Size): number {
+  'worklet';
   const enlargement = Math.max(view.width / picture.width, view.height / picture.height);
   const halfSide = (Math.max(picture.width, picture.height) * enlargement) / 2;
   return halfSide / Math.tan((FIELD_OF_VIEW_DEG / 2) * RADIANS_PER_DEGREE);

@@ -9,7 +9,7 @@ import { anyHold, between, eyeHeld, VIEW } from './ar.fixtures.ts';
 import { nearbyTrack } from './nearby-track.ts';
 import { BLEED_POINTS, outlineOf, svgPathOf } from './outline.ts';
 import { ribbon, trackShapes } from './track-shapes.ts';
-import { coachShapes, stretchShape } from './train-shapes.ts';
+import { stretchShape, trainShapes } from './train-shapes.ts';
 
 const ORIGIN = { lat: 52, lon: -1 };
 const northBy = (metres) => ({ ...ORIGIN, lat: ORIGIN.lat + metres / METRES_PER_DEGREE });
@@ -72,8 +72,8 @@ test('a train lies on its stretch of doubt', () => {
 });
 
 test('a train shows only the panels that face the viewer', () => {
-  const fromTheEast = coachShapes(ORIGIN, northbound, 50_000, { east: 500, north: 0, up: 2 });
-  expect(extent(fromTheEast.flat(), 'north')).toEqual([460, 539]);
+  const fromTheEast = trainShapes('body', ORIGIN, northbound, 50_000, { east: 500, north: 0, up: 2 });
+  expect(extent(fromTheEast.flat(), 'north')).toEqual([460, 540]);
   const sides = fromTheEast.filter((panel) => panel.length === 4);
   expect(sides).toHaveLength(8);
   expect(sides.flat().every(({ east }) => east > 0)).toBe(true);

@@ -1,4 +1,4 @@
-import { beside, type Spot } from './ground.ts';
+import { beside, partWay, type Spot } from './ground.ts';
 import type { Shape } from './outline.ts';
 
 export const BED_METRES = 3.6;
@@ -24,10 +24,7 @@ export function ribbon(line: readonly Spot[], widthMetres: number, rightMetres =
 
 function sleepersBetween(from: Spot, to: Spot, spacingMetres: number): Shape[] {
   const length = Math.hypot(to.east - from.east, to.north - from.north);
-  const along = (metres: number) => ({
-    east: from.east + ((to.east - from.east) * metres) / length,
-    north: from.north + ((to.north - from.north) * metres) / length,
-  });
+  const along = (metres: number) => partWay(from, to, metres / length);
   const count = Math.round(length / spacingMetres);
   return Array.from({ length: count }, (_, i) => (i * length) / count)
     .filter((metres) => Math.hypot(along(metres).east, along(metres).north) < SLEEPER_REACH_METRES)

@@ -3,7 +3,7 @@ import { ribbon } from '@train-times/core/ar/track-shapes';
 import { poseAlong } from '@train-times/core/geometry/path';
 import type { Place } from '@train-times/core/geometry/place';
 import { loadTrackLines } from '@train-times/data/track-lines';
-import { metresApart, oval, post, range, wall, type Prop } from './props';
+import { metresApart, ORIGIN, oval, post, range, wall, type Prop } from './props';
 
 const BAYS = 14;
 const BAY_METRES = 18;
@@ -16,14 +16,16 @@ function bay(from: Spot, to: Spot, side: number): Prop {
     ribbon([from, to], width, side * metres).map((corner) => ({ ...corner, up: HEIGHT_METRES }));
   const corners = [at(from, 1.8), at(to, 1.8), at(to, 4.8), at(from, 4.8)];
   const lamp = at(from, 4.3);
+  // A lamp at the viewer's elbow would hide the line.
+  const lamps = metresApart(lamp, ORIGIN) > 2 * BAY_METRES ? [lamp] : [];
   return {
     spot: lamp,
     coats: [
       ['platformWall', corners.map((corner, i) => wall(corner, corners[(i + 1) % 4]!, 0, HEIGHT_METRES))],
       ['platform', [surface(3, 3.3)]],
       ['yellowLine', [surface(0.14, 2.5)]],
-      ['iron', [post(lamp, 0.1, HEIGHT_METRES, 4.4)]],
-      ['lamp', [oval(lamp, 0, 4.5, 0.24)]],
+      ['iron', lamps.map((spot) => post(spot, 0.1, HEIGHT_METRES, 3.9))],
+      ['lamp', lamps.map((spot) => oval(spot, 0, 3.9, 0.36, 0.09))],
     ],
   };
 }

@@ -1,4 +1,4 @@
-import { beside, type Spot } from '@train-times/core/ar/ground';
+import { beside, partWay, type Spot } from '@train-times/core/ar/ground';
 import type { Shape } from '@train-times/core/ar/outline';
 import type { Material } from './lighting';
 
@@ -18,10 +18,6 @@ const STOREY_METRES = 3.4;
 
 export const range = (count: number) => Array.from({ length: count }, (_, i) => i);
 export const metresApart = (a: Spot, b: Spot) => Math.hypot(a.east - b.east, a.north - b.north);
-
-export function partWay(from: Spot, to: Spot, share: number): Spot {
-  return { east: from.east + (to.east - from.east) * share, north: from.north + (to.north - from.north) * share };
-}
 
 export function wall(from: Spot, to: Spot, low: number, high: number): Shape {
   return [

@@ -6,13 +6,11 @@ export function Drawing({ children }: DrawingProps) {
   return <Canvas style={StyleSheet.absoluteFill}>{children}</Canvas>;
 }
 
-export function Outlines({ path, colour, fillOpacity, strokeWidth }: OutlinesProps) {
+export function Outlines({ path, fill, fillOpacity, stroke }: OutlinesProps) {
   return (
     <>
-      <Path path={path} color={colour} opacity={fillOpacity} />
-      {strokeWidth > 0 && (
-        <Path path={path} color={colour} style="stroke" strokeWidth={strokeWidth} strokeJoin="round" />
-      )}
+      <Path path={path} color={fill} opacity={fillOpacity} />
+      {stroke && <Path path={path} color={stroke} style="stroke" strokeWidth={1} strokeJoin="round" />}
     </>
   );
 }

@@ -11,11 +11,11 @@ export function Drawing({ children }: DrawingProps) {
   );
 }
 
-export function Outlines({ path, colour, ...paint }: OutlinesProps) {
+export function Outlines({ path, ...paint }: OutlinesProps) {
   const element = useRef<SVGPathElement>(null);
   useAnimatedReaction(
     () => path.get(),
     (outlines) => element.current?.setAttribute('d', outlines),
   );
-  return <path ref={element} fill={colour} stroke={colour} strokeLinejoin="round" {...paint} />;
+  return <path ref={element} strokeLinejoin="round" {...paint} />;
 }

@@ -5,10 +5,14 @@ export interface DrawingProps {
   children: ReactNode;
 }
 
-export interface OutlinesProps {
+export interface Paint {
+  fill: string;
+  fillOpacity: number;
+  /** An edge one point wide, which also keeps a far shape from thinning away. */
+  stroke?: string;
+}
+
+export interface OutlinesProps extends Paint {
   /** An SVG path. */
   path: DerivedValue<string>;
-  colour: string;
-  fillOpacity: number;
-  strokeWidth: number;
 }

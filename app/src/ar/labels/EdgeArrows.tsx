@@ -7,7 +7,7 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { dotted } from '../../ui/phrases';
+import { dotted, spoken } from '../../ui/phrases';
 import { Text } from '../../ui/Text';
 import { radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -20,6 +20,9 @@ const ARROWS = {
   bottom: { glyph: ArrowDown, advice: 'Point lower', flexDirection: 'row' },
 } as const;
 
+/** Two arrows share a row. The list of trains has their words at any size. */
+const LARGEST_TEXT = 1.3;
+
 /** Names the most pressing train beyond an edge, and counts the others. */
 const EdgeArrow = observer(function EdgeArrow({ store, edge }: { store: ArStore; edge: Edge }) {
   const [first, ...others] = store.beacons.filter((beacon) => beacon.edge === edge);
@@ -28,17 +31,17 @@ const EdgeArrow = observer(function EdgeArrow({ store, edge }: { store: ArStore;
   const more = others.length > 0 && `${others.length} more`;
   return (
     <Touchable
-      label={`${advice} for the ${first.sentence}${more ? `, and ${more}` : ''}`}
+      label={spoken(`${advice} for the ${first.time} ${first.destination}`, first.distance, more && `${more} that way`)}
       onPress={() => store.open(first)}
       style={styles[edge]}
     >
       <Card style={[styles.arrow, { flexDirection }]}>
         <Icon glyph={glyph} />
         <View style={styles.words}>
-          <Text variant="label">
+          <Text variant="label" maxFontSizeMultiplier={LARGEST_TEXT}>
             {first.time} {first.destination}
           </Text>
-          <Text variant="tag" colour="muted">
+          <Text variant="tag" colour="muted" maxFontSizeMultiplier={LARGEST_TEXT}>
             {dotted(first.distance, more)}
           </Text>
         </View>

@@ -71,7 +71,8 @@ export const Labels = observer(function Labels({ store, ...pinning }: Props) {
         ))}
       {store.stations.map((station) => {
         const placing = store.outlook?.placings[station.id];
-        if (!fix || placing?.edge !== null) return null;
+        const isCrowdedOut = !placing?.hasLabel && station.id in pinning.measurements.labelSizes;
+        if (!fix || placing?.edge !== null || isCrowdedOut) return null;
         return (
           <Pinned
             key={station.id}

@@ -6,6 +6,7 @@ import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
+import { spoken } from '../../ui/phrases';
 import { PlatformBadge } from '../../ui/PlatformBadge';
 import { Text } from '../../ui/Text';
 import { readableWidth, space } from '../../ui/theme';
@@ -57,7 +58,11 @@ export const Foot = observer(function Foot({ store, lineUp }: { store: ArStore; 
     return (
       <Sheet title={`From ${station.name}`} onClose={close}>
         {store.beacons.map((beacon) => (
-          <ListRow key={beacon.id} label={beacon.sentence} onPress={() => store.open(beacon)}>
+          <ListRow
+            key={beacon.id}
+            label={spoken(beacon.sentence, beacon.platform && `Plat ${beacon.platform}`)}
+            onPress={() => store.open(beacon)}
+          >
             <TrainLines train={beacon} />
             <PlatformBadge platform={beacon.platform} />
           </ListRow>

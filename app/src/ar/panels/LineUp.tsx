@@ -5,7 +5,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -53,29 +53,31 @@ export function LineUpPanel({ lineUp: { alignment, keep }, onClose }: { lineUp: 
 
   return (
     <Card style={styles.panel}>
-      <Text role="heading" aria-level={2} variant="strong">
-        Drag the white track onto the real rails
-      </Text>
-      <Text variant="detail" colour="muted">
-        Pinch to fit. Stay where you are.
-      </Text>
-      <View style={styles.steps}>
-        {STEPS.map(({ step, ...button }) => (
-          <IconButton key={button.label} {...button} onPress={() => alignment.set(step(alignment.get()))} />
-        ))}
-      </View>
-      <View style={styles.actions}>
-        <Button label="Reset" isQuiet onPress={() => alignment.set(UNALIGNED)} />
-        <View style={styles.main}>
-          <Button label="Done" onPress={finish} />
+      <ScrollView>
+        <Text role="heading" aria-level={2} variant="strong">
+          Drag the white track onto the real rails
+        </Text>
+        <Text variant="detail" colour="muted">
+          Pinch to fit. Stay where you are.
+        </Text>
+        <View style={styles.steps}>
+          {STEPS.map(({ step, ...button }) => (
+            <IconButton key={button.label} {...button} onPress={() => alignment.set(step(alignment.get()))} />
+          ))}
         </View>
-      </View>
+        <View style={styles.actions}>
+          <Button label="Reset" isQuiet onPress={() => alignment.set(UNALIGNED)} />
+          <View style={styles.main}>
+            <Button label="Done" onPress={finish} />
+          </View>
+        </View>
+      </ScrollView>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { ...readableWidth, gap: 2, padding: space.m },
+  panel: { ...readableWidth, flexShrink: 1, padding: space.m },
   steps: { flexDirection: 'row', justifyContent: 'space-between' },
   actions: { flexDirection: 'row', gap: space.s },
   main: { flex: 1 },

@@ -1,12 +1,11 @@
-import type { ServiceDetail } from '@train-times/core/api/service';
 import { router } from 'expo-router';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { useLiveAnswer } from '../../model/use-live-answer';
 import { CallingPoints } from '../../service/CallingPoints';
 import { RunningSummary } from '../../service/RunningSummary';
 import { servicePath } from '../../service/service-path';
+import { useService } from '../../service/use-service';
 import { Button } from '../../ui/Button';
 import { LoadingRows } from '../../ui/LoadingRows';
 import { Notice } from '../../ui/Notice';
@@ -16,8 +15,7 @@ import { Sheet } from './Sheet';
 
 /** A tapped train's last report and calling points. */
 export const TrainSheet = observer(function TrainSheet({ train, onClose }: { train: TrainWords; onClose: () => void }) {
-  const path = servicePath(train.serviceId);
-  const { answer: service, failure } = useLiveAnswer<ServiceDetail>(path);
+  const { answer: service, failure } = useService(train.serviceId);
   return (
     <Sheet title={`${train.time} to ${train.destination}`} onClose={onClose}>
       <View style={styles.inset}>
@@ -28,7 +26,7 @@ export const TrainSheet = observer(function TrainSheet({ train, onClose }: { tra
       </View>
       {service ? <CallingPoints service={service} /> : !failure && <LoadingRows label="Loading calling points" />}
       <View style={styles.inset}>
-        <Button label="Service details" isQuiet onPress={() => router.push(path)} />
+        <Button label="Service details" isQuiet onPress={() => router.push(servicePath(train.serviceId))} />
       </View>
     </Sheet>
   );
