@@ -3,6 +3,7 @@ import { distanceMetres, METRES_PER_MILE } from '@train-times/core/geometry/plac
 import { StationDirectory } from '@train-times/core/stations/station-directory';
 import { gapMetres, reversalsIn } from '@train-times/core/track/legs.fixtures';
 import { TrackRouter } from '@train-times/core/track/router';
+import { TrackLines } from '@train-times/core/track/track-lines';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { stationTable } from './stations.ts';
@@ -53,6 +54,23 @@ test.each([
     expect(distanceMetres(poseAlong(leg, Infinity), places[i + 1])).toBeLessThan(150);
     if (i > 0) expect(gapMetres(legs[i - 1], leg)).toBeLessThan(0.01);
   });
+});
+
+test.each([
+  ['VIC GTW', 'CLJ'],
+  ['KGX EDB', 'DAR'],
+  ['EUS GLC', 'CRE'],
+])('a non-stop train %s keeps to the main line through %s', (calls, via) => {
+  expect(new TrackLines(route(calls)).near(directory.find(via), 200)).toHaveLength(1);
+});
+
+test.each([
+  ['the curve at Earlestown', 'WBQ ERL NLW'],
+  ["Retford's low level", 'WRK RET GBL'],
+])('calls on %s, well away from the entrance', (_, calls) => {
+  const [arriving, leaving] = route(calls);
+  expect(gapMetres(arriving, leaving)).toBeLessThan(0.01);
+  expect(poseAlong(arriving, Infinity).bearingDeg).toBeCloseTo(poseAlong(leaving, 0).bearingDeg, -2);
 });
 
 test('reverses at Coombe Junction, as trains to Looe must', () => {

@@ -1,5 +1,5 @@
 import FlatQueue from 'flatqueue';
-import { REVERSING_AT_JUNCTION_COST, UNREACHABLE_COST } from './costs.ts';
+import { UNREACHABLE_COST } from './costs.ts';
 import { hubOrder } from './hub-order.ts';
 import type { Way } from './ways.ts';
 
@@ -26,7 +26,6 @@ export type HubLabels = readonly (readonly Spoke[])[];
  */
 export function hubLabels(ways: readonly Way[]): HubLabels {
   const labels = ways.map((): Spoke[] => []);
-  const halves = ways.map((way) => Math.ceil(way.lengthMetres / 2));
   const costToEarlierHub = new Int32Array(ways.length);
   const lastReachedFrom = new Int32Array(ways.length).fill(-1);
   const queue = new FlatQueue<Spoke>();
@@ -35,7 +34,7 @@ export function hubLabels(ways: readonly Way[]): HubLabels {
     costToEarlierHub.fill(UNREACHABLE_COST);
     for (const back of labels[hub ^ 1]!) costToEarlierHub[back.hub ^ 1] = back.cost;
     const reach = (way: Way, cost: number, previous: Spoke | null) =>
-      queue.push({ hub, way, cost, costBeyondHub: cost - halves[hub]!, previous }, cost);
+      queue.push({ hub, way, cost, costBeyondHub: cost - ways[hub]!.halfCost, previous }, cost);
 
     reach(ways[hub]!, 0, null);
     for (let spoke = queue.pop(); spoke; spoke = queue.pop()) {
@@ -45,9 +44,7 @@ export function hubLabels(ways: readonly Way[]): HubLabels {
       if (labels[way.id]!.some((earlier) => costToEarlierHub[earlier.hub]! + earlier.cost <= cost)) continue;
 
       labels[way.id]!.push(spoke);
-      for (const { onto, isReversal } of way.turns) {
-        reach(onto, cost + halves[way.id]! + halves[onto.id]! + (isReversal ? REVERSING_AT_JUNCTION_COST : 0), spoke);
-      }
+      for (const turn of way.turns) reach(turn.onto, cost + way.halfCost + turn.cost + turn.onto.halfCost, spoke);
     }
   }
   return labels.map((spokes) => spokes.sort((a, b) => a.costBeyondHub - b.costBeyondHub));

@@ -3,8 +3,8 @@ import { CHANGING_LINE_COST, REVERSING_AT_CALL_COST, UNREACHABLE_COST } from './
 import type { HubLabels, Spoke } from './hub-labels.ts';
 import type { Berth } from './network.ts';
 
-/** Few legs are longer than this many times the straight line. It affects only speed. */
-const USUAL_WINDING = 1.5;
+/** Few legs cost more than this many times the straight line. It affects only speed. */
+const USUAL_WINDING = 1.8;
 
 /** A train at a berth, what its journey has cost so far, and the leg that brought it to that site. */
 export interface Stand {

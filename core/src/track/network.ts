@@ -90,7 +90,7 @@ export class TrackNetwork {
       alongMetres,
       vertexBehind: alongMetres < way.path.metres[segment + 1]! ? segment : segment + 1,
       vertexAhead: alongMetres > way.path.metres[segment]! ? segment + 1 : segment,
-      costFromMiddle: Math.round(alongMetres) - Math.ceil(way.lengthMetres / 2),
+      costFromMiddle: Math.round(((2 * alongMetres) / way.lengthMetres - 1) * way.halfCost),
       offsetCost: Math.round(offsetMetres * OFFSET_COST),
     };
   }

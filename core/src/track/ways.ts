@@ -1,5 +1,6 @@
-import { lengthMetres, poseAlong, type Path } from '../geometry/path.ts';
+import { lengthMetres, poseAlong, verticesOf, type Path } from '../geometry/path.ts';
 import { bearingDeg } from '../geometry/place.ts';
+import { BEND_COST, REVERSING_AT_JUNCTION_COST } from './costs.ts';
 
 /** Points part at a few degrees. The rest allows for how the lines are drawn. */
 const SHARPEST_TURN_DEG = 60;
@@ -10,6 +11,8 @@ export interface Way {
   readonly id: number;
   readonly path: Path;
   readonly lengthMetres: number;
+  /** The cost from either end to its middle. */
+  readonly halfCost: number;
   /** The ways that leave the junction at its end. */
   readonly turns: Turn[];
 }
@@ -18,23 +21,43 @@ export interface Turn {
   readonly onto: Way;
   /** The train would have to stop and set off backwards. */
   readonly isReversal: boolean;
+  readonly cost: number;
 }
 
 /** Line `i` gives way `2i`, and way `2i + 1` in the other direction. Lines join where their ends are the same. */
 export function waysOf(lines: readonly Path[]): Way[] {
-  const ways = lines
-    .flatMap((path) => [path, reversed(path)])
-    .map((path, id): Way => ({ id, path, lengthMetres: lengthMetres(path), turns: [] }));
+  const ways = lines.flatMap((path, line): Way[] => {
+    const both = { lengthMetres: lengthMetres(path), halfCost: Math.ceil(costOf(path) / 2) };
+    return [
+      { id: 2 * line, path, turns: [], ...both },
+      { id: 2 * line + 1, path: reversed(path), turns: [], ...both },
+    ];
+  });
   const bearings = ways.map(({ path }) => bearingDeg(poseAlong(path, 0), poseAlong(path, BEARING_SPAN_METRES)));
   for (const leaving of byJunction(ways)) {
     for (const { id } of leaving) {
       for (const onto of leaving.filter((way) => way.id !== id)) {
-        const turnDeg = Math.abs(Math.abs(bearings[id]! - bearings[onto.id]!) - 180);
-        ways[id ^ 1]!.turns.push({ onto, isReversal: turnDeg > SHARPEST_TURN_DEG });
+        ways[id ^ 1]!.turns.push(newTurn(onto, 180 - degreesApart(bearings[id]!, bearings[onto.id]!)));
       }
     }
   }
   return ways;
+}
+
+function newTurn(onto: Way, turnDeg: number): Turn {
+  const isReversal = turnDeg > SHARPEST_TURN_DEG;
+  return { onto, isReversal, cost: isReversal ? REVERSING_AT_JUNCTION_COST : Math.round(turnDeg * BEND_COST) };
+}
+
+function costOf(path: Path): number {
+  const vertices = verticesOf(path);
+  const bearings = vertices.slice(1).map((to, i) => bearingDeg(vertices[i]!, to));
+  const bendDeg = bearings.slice(1).reduce((sum, bearing, i) => sum + degreesApart(bearings[i]!, bearing), 0);
+  return lengthMetres(path) + bendDeg * BEND_COST;
+}
+
+function degreesApart(bearing: number, other: number): number {
+  return 180 - Math.abs(Math.abs(bearing - other) - 180);
 }
 
 function reversed(path: Path): Path {
