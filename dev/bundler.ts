@@ -1,5 +1,4 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -18,21 +17,23 @@ async function pageAt(url: string): Promise<string> {
 /** Expo listens long before it has built anything, and builds only when a script is asked for. */
 async function build(url: string): Promise<void> {
   const script = /<script src="([^"]+)"/.exec(await pageAt(url))?.[1];
-  const response = script && (await fetch(new URL(script, url)));
-  if (!response || !response.ok) throw new Error('The app did not build. Its errors are above.');
-  await response.arrayBuffer();
+  if (!script) throw new Error(`Expo did not serve the app at ${url}.`);
+  const response = await fetch(new URL(script, url));
+  const body = await response.text();
+  if (!response.ok) throw new Error(`The app did not build: ${(JSON.parse(body) as Error).message}`);
 }
 
 /** Serves the dev entry of the app to browsers until this process ends. Gives its address once it has been built. */
-export async function serveApp(port: number, apiUrl: string, onExit: () => void): Promise<string> {
+export async function serveApp(port: number, apiUrl: string): Promise<string> {
   const expo = spawn(process.execPath, [EXPO, 'start', '--localhost', '--port', String(port)], {
     cwd: import.meta.dirname,
     env: { ...process.env, ...KEEP_TO_THIS_MACHINE, EXPO_PUBLIC_API_URL: apiUrl },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   process.on('exit', () => expo.kill());
-  expo.on('exit', onExit);
-  await once(expo, 'spawn');
+  expo.on('exit', () => {
+    throw new Error('Expo has stopped, so the demo is stopping too.');
+  });
 
   const url = `http://localhost:${port}`;
   await build(url);

@@ -62,6 +62,19 @@ test('through an hour at East Croydon, trains are always close by, some are "Del
   expect(timesOf(({ formerPlatform }) => formerPlatform)).toEqual(['13:23', '13:38', '13:54']);
 });
 
+test('freight and empty stock are on the stream, and never leave the server', async () => {
+  const clock = stoppedClock('2027-01-12T08:11:00Z');
+  const demo = await openDemo({ clock });
+  await demo.whenStreaming();
+  const classesOf = (headcodes) => [...new Set(headcodes.map((headcode) => headcode[0]))].sort().join('');
+  const sent = [...(await demo.pushPort.snapshot())].join('').match(/(?<=trainId=")\w+/g);
+  const { positions } = await demo.get('/positions?area=gb');
+  expect(classesOf(sent)).toBe('012569');
+  expect(classesOf(positions.map(({ headcode }) => headcode))).toBe('129');
+  expect(positions.length).toBeGreaterThan(900);
+  expect(positions.filter(({ stale }) => stale).length).toBeLessThan(positions.length / 50);
+}, 180_000);
+
 test('feed settings in the environment are ignored', async () => {
   const answer = vi.fn(() => ({ status: 500 }));
   const realFeed = await startLoopbackFeed(answer);

@@ -17,10 +17,10 @@ const demo = await startDemo({
   port: await getPort({ port: USUAL_PORTS.api }),
   stream: values.stream,
 });
-const { close } = closeWithGrace({ logger: false }, async ({ err }) => {
+closeWithGrace({ logger: false }, async ({ err }) => {
   if (err) console.error(err);
   await demo.close();
 });
 
-const appUrl = await serveApp(await getPort({ port: USUAL_PORTS.app }), demo.url, close);
+const appUrl = await serveApp(await getPort({ port: USUAL_PORTS.app }), demo.url);
 console.log(`\nTrain Times is ready, with demo data. Open ${appUrl}\nPress Ctrl-C to stop.\n`);

@@ -16,7 +16,7 @@ export type Mishap =
   | { readonly kind: 'changesPlatform'; readonly at: string };
 
 /** Minutes past each hour, alone or with what befalls that train every time. */
-export type Slot = number | readonly [minute: number, mishap: Mishap];
+type Slot = number | readonly [minute: number, mishap: Mishap];
 
 /** A line of route and how it is worked. */
 export interface Pattern {

@@ -1,4 +1,4 @@
-export interface Notice {
+interface Notice {
   readonly stations: readonly string[];
   readonly category: 'Train' | 'Station';
   readonly text: string;

@@ -1,12 +1,12 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS, type Instant } from '@train-times/core/time/instant';
-import { chance } from './chance.ts';
+import { MINUTE_MS, type Instant } from '@train-times/core/time/instant';
 import { OPERATORS } from './fleet.ts';
 import { mishapOf } from './mishaps.ts';
 import type { Mishap, Stop, Train } from './model.ts';
+import { movementsOf, recovered, type Movement } from './movements.ts';
 import { platformChoices } from './platforms.ts';
 import type { Cause } from './reasons.ts';
 import { publicArrival, wholeMinute } from './running-times.ts';
-import { indexOfCall, isBus, startOf } from './train.ts';
+import { indexOfCall, startOf } from './train.ts';
 
 /** Nothing is known of a train earlier than this before it starts. */
 export const EARLIEST_NEWS_MS = 90 * MINUTE_MS;
@@ -15,9 +15,6 @@ export const WORST_DELAY_MS = 25 * MINUTE_MS;
 const LATE_START_NOTICE_MS = 30 * MINUTE_MS;
 const PLATFORM_NOTICE_MS = 8 * MINUTE_MS;
 const DELAY_WORTH_A_REASON_MS = 3 * MINUTE_MS;
-/** Shares of the running time that a late train wins back, and that a slowed one loses. */
-const RECOVERY = 0.07;
-const SLOWING = 0.6;
 
 /** An arrival, departure or pass as Darwin knows it, to the minute. */
 export interface Report {
@@ -46,47 +43,6 @@ export interface Progress {
   readonly cancelCause: Cause | null;
 }
 
-interface Movement {
-  readonly index: number;
-  readonly kind: 'arrival' | 'departure';
-  readonly due: Instant;
-  readonly happens: Instant;
-  readonly isReported: boolean;
-  readonly endsHold: boolean;
-}
-
-const recovered = (lateMs: number, runningMs: number) => Math.max(0, lateMs - runningMs * RECOVERY);
-
-/** What really happens, which the feeds learn only as it does. */
-function movementsOf(train: Train, mishap: Mishap | null, mishapIndex: number): Movement[] {
-  const { service, hour } = train;
-  const silentUntil = mishap?.kind === 'silent' ? indexOfCall(service, mishap.until) : -1;
-  const gainsTime = chance(service.index, hour, 4) < 0.2;
-  const movements: Movement[] = [];
-  let lateMs = mishap?.kind === 'startsLate' ? mishap.minutes * MINUTE_MS : 0;
-  let toLoseMs = mishap?.kind === 'slowed' ? mishap.minutes * MINUTE_MS : 0;
-
-  const move = (index: number, kind: Movement['kind'], offsetMs: number | null) => {
-    if (offsetMs === null) return;
-    const due = hour * HOUR_MS + offsetMs;
-    const runningMs = due - (movements.at(-1)?.due ?? due);
-    const lostMs = index > mishapIndex ? Math.min(toLoseMs, runningMs * SLOWING) : 0;
-    const endsHold = mishap?.kind === 'held' && index === mishapIndex && kind === 'departure';
-    toLoseMs -= lostMs;
-    lateMs =
-      (lostMs > 0 ? lateMs + lostMs : recovered(lateMs, runningMs)) + (endsHold ? mishap.minutes * MINUTE_MS : 0);
-    const isEarly = gainsTime && lateMs === 0 && kind === 'arrival' && runningMs >= 3 * MINUTE_MS;
-    const happens = due + lateMs + (isEarly ? -20 : 10) * SECOND_MS;
-    const isReported = !isBus(service.pattern) && !(index >= mishapIndex && index < silentUntil);
-    movements.push({ index, kind, due, happens, isReported, endsHold });
-  };
-  service.stops.forEach((stop, index) => {
-    move(index, 'arrival', stop.arrivalMs);
-    move(index, 'departure', stop.departureMs);
-  });
-  return movements;
-}
-
 /** Actual times as far as the latest report, then its lateness carried forward. */
 function reportsOf(movements: readonly Movement[], foreseenLateMs: number, now: Instant): Report[] {
   const latest = movements.findLastIndex(({ happens, isReported }) => isReported && happens <= now);
@@ -101,8 +57,10 @@ function reportsOf(movements: readonly Movement[], foreseenLateMs: number, now: 
       return { booked, time: wholeMinute(happens), state: isReported ? 'actual' : 'missed' };
     }
     lateMs = recovered(lateMs, due - (movements[i - 1]?.due ?? due));
-    if (isReported) lateMs = Math.max(lateMs, wholeMinute(now) - due);
-    return { booked, time: Math.max(booked, wholeMinute(due + lateMs)), state: isHeld ? 'delayed' : 'forecast' };
+    // A report that is overdue says that the train is later still.
+    const earliest = isReported ? wholeMinute(now) : 0;
+    lateMs = Math.max(lateMs, earliest - due);
+    return { booked, time: Math.max(earliest, booked + wholeMinute(lateMs)), state: isHeld ? 'delayed' : 'forecast' };
   });
 }
 

@@ -22,7 +22,7 @@ export const STATIONS: ReadonlyMap<string, Location> = new Map(
 function junctions(): Location[] {
   return allTiplocs().flatMap((tiploc) => {
     const name = timingPointName(tiploc);
-    return name && / (Junction|Jn)$/.test(name) ? { ...timingPointPlace(tiploc)!, tiploc, crs: null, name } : [];
+    return name?.endsWith(' Junction') ? { ...timingPointPlace(tiploc)!, tiploc, crs: null, name } : [];
   });
 }
 

@@ -21,7 +21,7 @@ const VIAS: Record<string, readonly string[]> = {
 const ROUTE_LETTERS = 'ABCDEFGHJKLMNPRSTUVWY';
 
 export const isBus = (pattern: Pattern) => pattern.stock === 'bus';
-export const isFreight = (pattern: Pattern) => pattern.stock === 'freight';
+const isFreight = (pattern: Pattern) => pattern.stock === 'freight';
 export const carriesPassengers = (pattern: Pattern) => !isFreight(pattern) && !pattern.isEmptyStock;
 
 /** An express passes more stations than it calls at. */
