@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { toast, Toaster } from 'sonner-native';
 import { useAppModel } from '../model/app-model';
@@ -31,7 +32,9 @@ export const AppFrame = observer(function AppFrame({ children }: { children: Rea
     <GestureHandlerRootView>
       <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
         <StatusBar style="auto" />
-        {canDrawText && children}
+        <View role="main" style={{ flex: 1 }}>
+          {canDrawText && children}
+        </View>
         <Toaster theme={scheme} />
       </ThemeProvider>
     </GestureHandlerRootView>

@@ -14,13 +14,14 @@ function runningClock(startsAt) {
  * Gives a file its `test`, with these fixtures: `demo`, the real server on the demo railway and a throwaway database;
  * its `clock`; and `open`, which takes the options of `openPhone`. An uncaught error in a page fails the test.
  */
-export function journeys({ startsAt = '2027-01-12T08:00:00Z', ...demoOptions } = {}) {
+export function journeys({ startsAt = '2027-01-12T08:00:00Z', stream = false, ...demoOptions } = {}) {
   return base
     .extend('clock', { scope: 'file' }, () => runningClock(startsAt))
     .extend('demo', { scope: 'file' }, async ({ clock }, { onCleanup }) => {
       const database = await createThrowawayDatabase();
-      const demo = await startDemo({ clock, databaseUrl: database.url, ...demoOptions });
+      const demo = await startDemo({ clock, databaseUrl: database.url, stream, ...demoOptions });
       onCleanup(() => demo.close().then(database.drop));
+      if (stream) await demo.whenStreaming();
       return demo;
     })
     .extend('open', async ({ demo }, { onCleanup }) => {
