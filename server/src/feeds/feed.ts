@@ -58,9 +58,9 @@ export class Feed {
   }
 
   /** Any failure, `parse`'s included, is thrown as `FeedUnavailable`. */
-  async request<T>(request: FeedRequest, parse: (text: string) => T): Promise<T> {
+  async request<T>(request: FeedRequest, parse: (text: string) => T | Promise<T>): Promise<T> {
     try {
-      const value = parse(await this.download(request));
+      const value = await parse(await this.download(request));
       this.answeredAt = this.clock.now();
       this.note(null);
       return value;

@@ -11,6 +11,8 @@ const MAX_BYTES = 64 * 1024 * 1024;
 const OVERHEAD_BYTES = 2048;
 /** How long an answer is sent without asking its source whether anything has changed. */
 const UNCHECKED_MS = SECOND_MS;
+/** With this many answers in use, each is made to last while its data is unchanged, whatever its recipe prefers. */
+const BUSY = { answers: 500, reuseMs: 15 * SECOND_MS };
 /** Phones always ask, conditionally. A CDN may answer them for a few seconds. */
 const CACHE_CONTROL = 'public, max-age=0, s-maxage=5';
 
@@ -22,6 +24,8 @@ interface Recipe<T> {
   readonly present: (value: T, now: Instant) => object;
   /** How long what `present` made holds good while `read` gives an equal value. */
   readonly reuseMs: number;
+  /** Changes whenever there is news for `read`, and is far cheaper to ask. Null where the source cannot tell. */
+  readonly revision?: () => number | null;
 }
 
 interface Entry {
@@ -29,6 +33,7 @@ interface Entry {
   readonly source: Sourced<unknown>;
   readonly madeAt: Instant;
   checkedAt: Instant;
+  revision: number | null;
 }
 
 const isWithin = (spanMs: number, then: Instant, now: Instant) => now >= then && now - then < spanMs;
@@ -51,6 +56,7 @@ export class AnswerCache {
     // Only to let go of the runs behind answers that nobody asks for any more.
     ttl: MINUTE_MS,
     ttlAutopurge: true,
+    ttlResolution: SECOND_MS,
   });
 
   constructor(clock: Clock) {
@@ -58,15 +64,24 @@ export class AnswerCache {
   }
 
   async send<T>(reply: FastifyReply, recipe: Recipe<T>): Promise<void> {
-    const answer = this.recent(recipe.key) ?? (await this.shareRenewal(recipe));
+    const answer = this.unchanged(recipe) ?? (await this.shareRenewal(recipe));
     answer.send(reply);
   }
 
-  /** Never a stale answer: its feed may be back. */
-  private recent(key: string): PreparedAnswer | null {
+  /** An answer that can be sent without reading its source. Never a stale one: its feed may be back. */
+  private unchanged<T>({ key, reuseMs, revision }: Recipe<T>): PreparedAnswer | null {
     const entry = this.entries.get(key);
     if (!entry || entry.source.stale) return null;
-    return isWithin(UNCHECKED_MS, entry.checkedAt, this.clock.now()) ? entry.answer : null;
+    const now = this.clock.now();
+    if (isWithin(UNCHECKED_MS, entry.checkedAt, now)) return entry.answer;
+    if (entry.revision === null || entry.revision !== revision?.() || !this.isReusable(entry, reuseMs, now))
+      return null;
+    entry.checkedAt = now;
+    return entry.answer;
+  }
+
+  private isReusable({ madeAt }: Entry, reuseMs: number, now: Instant): boolean {
+    return isWithin(this.entries.size < BUSY.answers ? reuseMs : Math.max(reuseMs, BUSY.reuseMs), madeAt, now);
   }
 
   private shareRenewal<T>(recipe: Recipe<T>): Promise<PreparedAnswer> {
@@ -75,18 +90,21 @@ export class AnswerCache {
     return renewal;
   }
 
-  private async renew<T>({ key, read, present, reuseMs }: Recipe<T>): Promise<PreparedAnswer> {
+  private async renew<T>(recipe: Recipe<T>): Promise<PreparedAnswer> {
+    const { key, read, present, reuseMs } = recipe;
+    const revision = recipe.revision?.() ?? null;
     const source = await read();
     const now = this.clock.now();
     const old = this.entries.get(key);
-    const isReusable = old && isWithin(reuseMs, old.madeAt, now) && old.source.stale === source.stale;
+    const isReusable = old && this.isReusable(old, reuseMs, now) && old.source.stale === source.stale;
     // Runs never change, so the comparison stops at each one that is the same object.
     if (isReusable && isDeepStrictEqual(old.source.value, source.value)) {
       old.checkedAt = now;
+      old.revision = revision;
       return old.answer;
     }
     const answer = prepare(present(source.value, now), source);
-    this.entries.set(key, { answer, source, madeAt: now, checkedAt: now });
+    this.entries.set(key, { answer, source, madeAt: now, checkedAt: now, revision });
     return answer;
   }
 }

@@ -36,6 +36,16 @@ function createFastify(settings: Settings, log: FastifyBaseLogger) {
   }).withTypeProvider<ZodTypeProvider>();
 }
 
+/** Formats the time once a second, not once a request. */
+function httpDate(clock: Clock): () => string {
+  let shown = { second: NaN, text: '' };
+  return () => {
+    const second = Math.floor(clock.now() / SECOND_MS);
+    if (second !== shown.second) shown = { second, text: new Date(second * SECOND_MS).toUTCString() };
+    return shown.text;
+  };
+}
+
 /** Everything that the routes share: validation, errors, limits, CORS and their description. */
 export async function createApi(settings: Settings, clock: Clock, log: FastifyBaseLogger): Promise<Api> {
   const api = createFastify(settings, log);
@@ -44,8 +54,9 @@ export async function createApi(settings: Settings, clock: Clock, log: FastifyBa
   api.setErrorHandler(sendError);
 
   // The app corrects a wrong phone clock by this header, so it must agree with the times in the answers.
+  const date = httpDate(clock);
   api.addHook('onRequest', (_request, reply, done) => {
-    void reply.header('date', new Date(clock.now()).toUTCString());
+    void reply.header('date', date());
     done();
   });
 

@@ -9,6 +9,7 @@ const STATUS_BY_CODE = {
   not_found: 404,
   unknown_station: 404,
   unknown_service: 404,
+  unknown_incident: 404,
   too_large: 413,
   too_fast: 429,
   internal: 500,

@@ -26,6 +26,7 @@ export function departuresRoute(api: Api, { answers, stations, rail }: RoutePart
     return answers.send(reply, {
       key: `${query.board} ${station.id} ${toId ?? ''}`,
       read: () => rail.board(station.id, query.board),
+      revision: () => rail.revisionAt(station.id),
       present: ({ boards, ...calls }, now) => ({
         ...(query.board === 'arrivals' ? arrivalsOf(calls, now) : boardOf(calls, toId, now)),
         boards,
