@@ -14,8 +14,9 @@ export type Freshness = 'live' | 'waiting' | 'offline' | 'stale';
 export function freshnessOf(
   { answer, failure }: Pick<LiveAnswer<FeedAnswer>, 'answer' | 'failure'>,
   now: Instant,
+  liveForMs = LIVE_FOR_MS,
 ): Freshness {
   if (failure) return failure.status === null ? 'offline' : 'stale';
   if (answer?.stale) return 'stale';
-  return answer && now - Date.parse(answer.generatedAt) <= LIVE_FOR_MS ? 'live' : 'waiting';
+  return answer && now - Date.parse(answer.generatedAt) <= liveForMs ? 'live' : 'waiting';
 }

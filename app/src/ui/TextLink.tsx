@@ -11,6 +11,6 @@ export function TextLink({ url, children }: { url: string; children: string }) {
   );
 }
 
-const isWebAddress = (url: string): url is ExternalPathString => /^https?:\/\//i.test(url);
+export const isWebAddress = (url: string): url is ExternalPathString => /^https?:\/\//i.test(url);
 
 const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
