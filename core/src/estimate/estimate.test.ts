@@ -69,6 +69,12 @@ describe('with working times', () => {
     expect(silent).toBeLessThan(heard - 0.2);
   });
 
+  it('does not stop at a junction whose report comes in at once', () => {
+    const [first, second, third] = kmAt(stopper([10, null, '10:09=', PASS]), '10:09:05', '10:09:15', '10:09:25');
+    expect(second).toBeGreaterThan(first + 0.05);
+    expect(third).toBeGreaterThan(second + 0.05);
+  });
+
   it('waits for its time when it arrives early', () => {
     expect(kmAt(stopper([10, '10:09=10:07', '10:10']), '10:08', '10:10:20')).toEqual([10, 10]);
   });

@@ -12,6 +12,7 @@ const EXPRESS_START_MS = 30 * SECOND_MS;
 /** Lateness changes slowly, so the reports before the last help to say where in its minute that one fell. */
 const STEPS_REMEMBERED = 6;
 const NEW_REPORT_WEIGHT = 0.6;
+const REPORT_LEEWAY_MS = 20 * SECOND_MS;
 /** The feed knows of delays that no report shows yet, so its forecasts are never contradicted by more than this. */
 const FORECAST_LEEWAY_MS = MINUTE_MS;
 
@@ -53,7 +54,7 @@ function sharpen(train: Train, anchor: Anchor): Instant {
     if (at !== null) at = follow(train, index, at).at;
     if (minute === null) continue;
     const reported = readMinute(train, step, minute);
-    at = at === null ? reported : within(HALF_MINUTE_MS, reported, at + (reported - at) * NEW_REPORT_WEIGHT);
+    at = at === null ? reported : within(REPORT_LEEWAY_MS, reported, at + (reported - at) * NEW_REPORT_WEIGHT);
   }
   return at!;
 }

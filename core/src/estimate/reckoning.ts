@@ -2,7 +2,7 @@ import { interpolate } from '../motion/motion.ts';
 import { MINUTE_MS, SECOND_MS, type Instant } from '../time/instant.ts';
 import { workingAt } from './course.ts';
 import { thin, type Keyframe } from './keyframes.ts';
-import { planFrom } from './plan.ts';
+import { planFrom, type Plan } from './plan.ts';
 import { reachInSilence } from './silence.ts';
 import { hasHappened, type Anchor, type Step, type Train } from './steps.ts';
 import { knownAt } from '../railway/timings.ts';
@@ -31,6 +31,12 @@ function furthestMetres(steps: readonly Step[], anchor: Anchor): number {
   return held < 0 ? Infinity : (steps[held - 1]!.metres + steps[held]!.metres) / 2;
 }
 
+/** A report that arrives within its own minute came early in it, so the train moves on and does not wait for its plan. */
+function timeInPlan(plan: Plan, anchor: Anchor, at: Instant): Instant {
+  const minuteEnd = anchor.at + MINUTE_MS;
+  return at < minuteEnd ? interpolate([anchor.at, minuteEnd], [plan.times[0]!, minuteEnd], at) : at;
+}
+
 /** A train's movement from its anchor until an instant, supposing that nothing more is heard of it. */
 export function reckon(train: Train, anchor: Anchor, until: Instant): Keyframe[] {
   const { steps } = train;
@@ -45,7 +51,7 @@ export function reckon(train: Train, anchor: Anchor, until: Instant): Keyframe[]
   const frames: Keyframe[] = [];
   let metres = start.metres;
   for (let at = anchor.at; at <= until; at += KEYFRAME_MS) {
-    const reach = reachAt(at);
+    const reach = reachAt(timeInPlan(plan, anchor, at));
     metres = Math.max(metres, Math.min(furthest, plain ? plain(at) : planned(reach.likely)));
     frames.push({
       at,

@@ -2,18 +2,19 @@ import { errorAnswer } from '@train-times/core/api/common';
 import { areaAnswer, positionsAnswer, routeAnswer } from '@train-times/core/api/positions';
 import { boundsOfArea } from '@train-times/core/motion/areas';
 import type { Call } from '@train-times/core/railway/run';
-import { MINUTE_MS, SECOND_MS, type Clock } from '@train-times/core/time/instant';
+import { MINUTE_MS, SECOND_MS, type Clock, type Instant } from '@train-times/core/time/instant';
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
-import { FeedUnavailable } from '../../feeds/feed-unavailable.ts';
+import { CENSUS_EVERY_MS, createCensus } from '../../railway/positions/census.ts';
 import { bundledGeography } from '../../railway/positions/geography.ts';
 import { routeOf } from '../../railway/positions/route.ts';
 import { Tracker } from '../../railway/positions/tracker.ts';
-import type { Sourced } from '../../railway/source.ts';
 import type { Api } from '../api.ts';
 import { ApiError } from '../errors.ts';
 import { optionalStationId, requireService, requireStation, serviceId } from '../inputs.ts';
 import type { RouteParts } from '../route-parts.ts';
+
+const POSITION_REUSE_MS = 2 * SECOND_MS;
 
 const positionsSchema = {
   summary: "Where a station's trains, one service or an area's trains probably are",
@@ -36,29 +37,31 @@ const routeSchema = {
 export function positionsRoute(api: Api, { answers, stations, rail }: RouteParts, clock: Clock): void {
   const geography = bundledGeography();
   const tracker = new Tracker(geography);
+  const census = createCensus(rail, clock);
 
-  const sendPositions = (reply: FastifyReply, key: string, read: () => Promise<Sourced<readonly Call[]>>) =>
-    answers.send(reply, {
-      key: `positions ${key}`,
-      read,
-      present: (calls, now) => ({
-        positions: tracker.positions(calls, now),
-        offersAllTrains: rail.hasWholeRailway(),
-      }),
-      reuseMs: 2 * SECOND_MS,
-    });
+  const present = (calls: readonly Call[], now: Instant) => ({
+    positions: tracker.positions(calls, now),
+    offersAllTrains: rail.hasWholeRailway(),
+  });
 
   function sendStation(reply: FastifyReply, stationId: string) {
     const { id, type } = requireStation(stations, stationId);
-    return sendPositions(reply, `station ${id}`, async () =>
-      type === 'rail' ? rail.trainsAround(id) : { value: [], stale: false, generatedAt: clock.now() },
-    );
+    return answers.send(reply, {
+      key: `positions station ${id}`,
+      read: async () =>
+        type === 'rail' ? rail.trainsAround(id) : { value: [], stale: false, generatedAt: clock.now() },
+      revision: () => rail.revisionAt(id),
+      present,
+      reuseMs: POSITION_REUSE_MS,
+    });
   }
 
   function sendService(reply: FastifyReply, id: string) {
-    return sendPositions(reply, `service ${id}`, async () => {
-      const service = await requireService(rail, id);
-      return { ...service, value: [service.value] };
+    return answers.send(reply, {
+      key: `positions service ${id}`,
+      read: () => requireService(rail, id),
+      present: (call, now) => present([call], now),
+      reuseMs: POSITION_REUSE_MS,
     });
   }
 
@@ -67,14 +70,9 @@ export function positionsRoute(api: Api, { answers, stations, rail }: RouteParts
     if (!bounds) throw new ApiError('malformed', 'area must be gb, or a tile such as s-5-2');
     return answers.send(reply, {
       key: `positions area ${area}`,
-      read: () => {
-        const trains = rail.runningTrains();
-        return trains
-          ? Promise.resolve(trains)
-          : Promise.reject(new FeedUnavailable('only the stream knows every train'));
-      },
+      read: census,
       present: (calls, now) => ({ positions: tracker.markersWithin(bounds, calls, now), offersAllTrains: true }),
-      reuseMs: 10 * SECOND_MS,
+      reuseMs: CENSUS_EVERY_MS,
     });
   }
 
