@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { buildCoast } from './coast.ts';
+import { LINE_COLOURS } from './line-colours.ts';
 import { readNaptanStops } from './naptan.ts';
 import { SourceError, Sources } from './sources.ts';
 import { buildStationTiplocs } from './station-tiplocs.ts';
@@ -24,7 +25,7 @@ function buildTables(sources: Sources) {
     coast: buildCoast(sources, stops),
     'underground-routes': buildUndergroundRoutes(lines),
     'underground-track': buildUndergroundTrack(lines),
-    'underground-lines': { lines: lines.map(({ id, name, colour }) => ({ id, name, colour })) },
+    'underground-lines': { lines: lines.map(({ id, name }) => ({ id, name, colour: LINE_COLOURS[id] })) },
   };
 }
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { lonLat, type Sources } from './sources.ts';
 
 const manifest = z.object({
-  lines: z.array(z.object({ id: z.string(), name: z.string(), mode: z.string(), color: z.string() })),
+  lines: z.array(z.object({ id: z.string(), name: z.string(), mode: z.string() })),
 });
 
 const branch = z
@@ -22,7 +22,6 @@ export type Branch = z.infer<typeof branch>;
 export interface SourceLine {
   readonly id: string;
   readonly name: string;
-  readonly colour: string;
   readonly branches: readonly Branch[];
 }
 
@@ -30,10 +29,9 @@ export function readUndergroundLines(sources: Sources): SourceLine[] {
   return sources
     .json('london/manifest.json', manifest)
     .lines.filter((line) => line.mode === 'tube')
-    .map(({ id, name, color }) => ({
+    .map(({ id, name }) => ({
       id,
       name,
-      colour: color,
       branches: sources
         .json(`london/branches/${id}.json`, z.object({ branches: z.array(branch) }))
         .branches.filter((piece) => isInDailyUse(id, piece)),
