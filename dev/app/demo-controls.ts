@@ -8,7 +8,7 @@ const BESIDE_EAST_CROYDON = { name: 'East Croydon', lat: 51.37468, lon: -0.09279
 const schema = z.object({
   /** Where the user stands. Null uses the device's own location and sensors. */
   place: z.object({ name: z.string(), lat: z.number(), lon: z.number() }).nullable().default(BESIDE_EAST_CROYDON),
-  headingDeg: z.number().default(354),
+  headingDeg: z.number().default(357),
   /** How far above the horizon the camera points. */
   pitchDeg: z.number().default(2),
   isOffline: z.boolean().default(false),
