@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { feedAnswer, isoInstant, richText } from './common.ts';
+import { undergroundTrain } from './underground.ts';
 
 export const vehicle = z.enum(['train', 'bus', 'ferry']);
 
@@ -21,6 +22,10 @@ const journey = z.object({
   minutes: z.number().nullable(),
   isFirstToArrive: z.boolean(),
   isCallCancelled: z.boolean().describe('The train no longer calls there.'),
+  isCallUncertain: z
+    .boolean()
+    .optional()
+    .describe('The feed does not show whether this Underground train calls there.'),
   portion: z
     .object({ destinationName: z.string(), dividesAtName: z.string(), end: z.enum(['front', 'rear']).nullable() })
     .nullable()
@@ -51,6 +56,9 @@ export const departure = z
     isCancelled: z.boolean(),
     reason: z.string().nullable().describe('Why it is cancelled, cut short or late.'),
     journey: journey.nullable(),
+    underground: undergroundTrain
+      .optional()
+      .describe('Only on the Underground, where every time is a predicted arrival.'),
   })
   .meta({ id: 'Departure' });
 export type Departure = z.infer<typeof departure>;

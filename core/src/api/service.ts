@@ -1,17 +1,24 @@
 import * as z from 'zod';
 import { feedAnswer, isoInstant } from './common.ts';
 import { destination, vehicle } from './departures.ts';
+import { undergroundService } from './underground.ts';
 
 export const callingPoint = z
   .object({
     locationId: z.string().describe('A station id, else a TIPLOC.'),
     name: z.string(),
-    scheduled: z.string().describe('HH:mm in Britain.'),
+    scheduled: z
+      .string()
+      .describe('HH:mm in Britain. On the Underground it is the prediction, or empty if there is none.'),
     expected: z.string().nullable().describe('HH:mm, "On time", "Delayed" or "Cancelled". Null once it has happened.'),
     actual: z.string().nullable().describe('HH:mm or "No report". Null until it has happened.'),
     lateMinutes: z.number().nullable(),
     isPass: z.boolean(),
     isCancelled: z.boolean(),
+    isCallUncertain: z
+      .boolean()
+      .optional()
+      .describe('The feed does not show whether this Underground train calls here.'),
     platform: z.string().nullable(),
     lat: z.number().nullable(),
     lon: z.number().nullable(),
@@ -108,6 +115,7 @@ export const serviceDetail = feedAnswer
       .array(z.tuple([z.number(), z.number()]))
       .nullable()
       .describe("An Underground train's route, as [lat, lon] pairs."),
+    underground: undergroundService.optional(),
   })
   .meta({ id: 'ServiceDetail' });
 export type ServiceDetail = z.infer<typeof serviceDetail>;

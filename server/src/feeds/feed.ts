@@ -19,13 +19,11 @@ export interface FeedRequest {
   readonly body?: string;
   /** A status that a healthy feed may give to this request, and that so says nothing of its state. */
   readonly ordinaryStatus?: number;
+  /** Words of our own for a refusal that its status does not explain. Never quote the body: it may hold the key. */
+  readonly explainRefusal?: (status: number, body: string) => string | null;
 }
 
 async function readText(response: Response): Promise<string> {
-  if (!response.ok) {
-    await response.body?.cancel();
-    throw new FeedUnavailable(`the feed answered HTTP ${response.status}`, response.status);
-  }
   const chunks: Uint8Array[] = [];
   let bytes = 0;
   for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
@@ -34,6 +32,13 @@ async function readText(response: Response): Promise<string> {
     chunks.push(chunk);
   }
   return new TextDecoder().decode(Buffer.concat(chunks));
+}
+
+async function refusalOf(response: Response, { explainRefusal }: FeedRequest): Promise<FeedUnavailable> {
+  const { status } = response;
+  if (!explainRefusal) await response.body?.cancel();
+  const reason = explainRefusal?.(status, await readText(response));
+  return new FeedUnavailable(reason ?? `the feed answered HTTP ${status}`, status);
 }
 
 // The cause is dropped, because errors from fetch and from parsers quote addresses, headers and bodies.
@@ -80,7 +85,8 @@ export class Feed {
     return { state: answeredAt === null ? 'waiting' : 'ok', ageSeconds, problem };
   }
 
-  private async download({ path, query = {}, headers, body }: FeedRequest): Promise<string> {
+  private async download(request: FeedRequest): Promise<string> {
+    const { path, query = {}, headers, body } = request;
     const url = new URL(this.url);
     if (path) url.pathname = url.pathname.replace(/\/$/, '') + path;
     for (const [name, value] of Object.entries(query)) url.searchParams.set(name, String(value));
@@ -89,7 +95,9 @@ export class Feed {
       const method = body === undefined ? 'GET' : 'POST';
       const named = { 'user-agent': USER_AGENT, ...headers };
       // Following a redirect would hand the key to another host.
-      return await readText(await fetch(url, { method, headers: named, body, signal, redirect: 'manual' }));
+      const response = await fetch(url, { method, headers: named, body, signal, redirect: 'manual' });
+      if (!response.ok) throw await refusalOf(response, request);
+      return await readText(response);
     } catch (error) {
       throw explain(error, signal.aborted ? NO_ANSWER_IN_TIME : 'the connection to the feed failed');
     }

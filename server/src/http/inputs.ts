@@ -26,10 +26,12 @@ export function requireStation(stations: StationDirectory, id: string): Station 
   return station;
 }
 
+export function refuseService(): never {
+  throw new ApiError('unknown_service', 'That service is unknown, or is no longer live.');
+}
+
 /** Ids are opaque to callers, so one that cannot be read is as unknown as one that names no train. */
 export async function requireService(rail: RailSource, id: string): Promise<Sourced<ServiceCall>> {
   const ref = parseServiceId(id);
-  const service = ref && (await rail.service(ref));
-  if (!service) throw new ApiError('unknown_service', 'That service is unknown, or is no longer live.');
-  return service;
+  return (ref && (await rail.service(ref))) ?? refuseService();
 }

@@ -1,4 +1,5 @@
 import type { StationDirectory } from '@train-times/core/stations/station-directory';
+import type { TflArrivals } from '../feeds/tfl/arrivals.ts';
 import type { Railway } from '../railway/stream/railway.ts';
 import type { AnswerCache } from './answer-cache.ts';
 
@@ -7,4 +8,5 @@ export interface RouteParts {
   readonly answers: AnswerCache;
   readonly stations: StationDirectory;
   readonly rail: Railway;
+  readonly underground: TflArrivals;
 }

@@ -6,7 +6,7 @@ const NOON = '2027-01-07T12:00:00Z';
 const CANCELLED = { et: 'Cancelled', isCancelled: true };
 const REASONS = { cancelReason: 'No driver', delayReason: 'Congestion' };
 const departures = (rows, to = null) =>
-  boardOf({ calls: callsAt(NOON, rows), messages: [] }, to, Date.parse(NOON)).departures;
+  boardOf({ calls: callsAt(NOON, rows), messages: [] }, to && [to], Date.parse(NOON)).departures;
 const toBrighton = (more = {}, atBrighton = {}) =>
   row('12:05', [stop('GTW', '12:20'), stop('BTN', '12:50', atBrighton)], more);
 

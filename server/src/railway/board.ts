@@ -59,8 +59,8 @@ function departureOf(call: Call, journey: Journey | null, now: Instant): Departu
   };
 }
 
-function departuresTo(calls: readonly Call[], crs: string, now: Instant): Departure[] {
-  const journeys = calls.map((call) => journeyTo(call, crs));
+function departuresTo(calls: readonly Call[], codes: readonly string[], now: Instant): Departure[] {
+  const journeys = calls.map((call) => codes.map((crs) => journeyTo(call, crs)).find(Boolean) ?? null);
   const first = firstToArrive(journeys);
   return journeys.flatMap((journey, row) =>
     journey ? departureOf(calls[row]!, { ...journey, isFirstToArrive: journey === first }, now) : [],
@@ -85,13 +85,13 @@ export function arrivalsOf({ calls, messages }: StationCalls, now: Instant): Ret
   return { departures: calls.map((call) => arrivalOf(call, now)), messages: [...messages] };
 }
 
-/** A station's board: every departure, or those that were booked to call at `toCrs`. */
+/** A station's board: every departure, or those that were booked to call at any of `toCodes`. */
 export function boardOf(
   { calls, messages, listedUntil }: StationCalls,
-  toCrs: string | null,
+  toCodes: readonly string[] | null,
   now: Instant,
 ): Omit<DeparturesAnswer, keyof FeedAnswer | 'boards'> {
-  const departures = toCrs ? departuresTo(calls, toCrs, now) : calls.map((call) => departureOf(call, null, now));
+  const departures = toCodes ? departuresTo(calls, toCodes, now) : calls.map((call) => departureOf(call, null, now));
   const board = { departures, messages: [...messages] };
   if (listedUntil === undefined) return board;
   // "No trains" would be a claim about the part that is missing.

@@ -53,7 +53,7 @@ function portionToTravelIn(call: Call, { portion, untilIndex }: Way): Journey['p
   };
 }
 
-const UNTIMED: Journey = {
+export const UNTIMED: Journey = {
   arrivesAt: null,
   isArrivalUncertain: false,
   minutes: null,

@@ -1,10 +1,13 @@
 import { errorAnswer } from '@train-times/core/api/common';
 import { boardKind, departuresAnswer } from '@train-times/core/api/departures';
+import { stopsMeant } from '@train-times/core/stations/stops-meant';
 import { SECOND_MS } from '@train-times/core/time/instant';
 import * as z from 'zod';
-import { FeedUnavailable } from '../../feeds/feed-unavailable.ts';
 import { arrivalsOf, boardOf } from '../../railway/board.ts';
+import { departuresOf } from '../../underground/board.ts';
+import { readBoard } from '../../underground/underground.ts';
 import type { Api } from '../api.ts';
+import { ApiError } from '../errors.ts';
 import { optionalStationId, requireStation, stationId } from '../inputs.ts';
 import type { RouteParts } from '../route-parts.ts';
 
@@ -18,17 +21,26 @@ const schema = {
   response: { 200: departuresAnswer, default: errorAnswer },
 };
 
-export function departuresRoute(api: Api, { answers, stations, rail }: RouteParts): void {
+export function departuresRoute(api: Api, { answers, stations, rail, underground }: RouteParts): void {
   api.get('/departures', { schema }, ({ query }, reply) => {
     const station = requireStation(stations, query.station);
-    const toId = query.to ? requireStation(stations, query.to).id : null;
-    if (station.type === 'underground') throw new FeedUnavailable('the Underground feed is off');
+    const toIds = query.to ? stopsMeant(stations, station, requireStation(stations, query.to)) : null;
+    const key = `${query.board} ${station.id} ${query.to ?? ''}`;
+    if (station.type === 'underground') {
+      if (query.board !== 'departures') throw new ApiError('malformed', 'An Underground station has only one board.');
+      return answers.send(reply, {
+        key,
+        read: () => readBoard(underground, station.id, toIds),
+        present: (board, now) => ({ departures: departuresOf(board, now), messages: [], boards: ['departures'] }),
+        reuseMs: 5 * SECOND_MS,
+      });
+    }
     return answers.send(reply, {
-      key: `${query.board} ${station.id} ${toId ?? ''}`,
+      key,
       read: () => rail.board(station.id, query.board),
       revision: () => rail.revisionAt(station.id),
       present: ({ boards, ...calls }, now) => ({
-        ...(query.board === 'arrivals' ? arrivalsOf(calls, now) : boardOf(calls, toId, now)),
+        ...(query.board === 'arrivals' ? arrivalsOf(calls, now) : boardOf(calls, toIds, now)),
         boards,
       }),
       reuseMs: 15 * SECOND_MS,
