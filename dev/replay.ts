@@ -57,6 +57,7 @@ async function replay(): Promise<void> {
   await migrate(db);
   const server = await createServer({ settings, clock: { now: () => at }, db, log, pushPort });
   await pushPort.finished;
+  if (isEnding) return;
 
   const { ingest } = healthAnswer.parse((await server.inject('/health')).json()).feeds.PUSH_PORT!;
   if (ingest?.unreadable) console.error(`Unreadable messages or items skipped: ${ingest.unreadable}`);

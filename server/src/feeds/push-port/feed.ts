@@ -1,5 +1,3 @@
-import type { Instant } from '@train-times/core/time/instant';
-
 /** XML in pieces of any size, so that a national file is never in memory whole. */
 export type XmlText = AsyncIterable<string> | Iterable<string>;
 
@@ -23,5 +21,5 @@ export interface PushPortFeed {
   /** The newest reference file and the newest timetable. Asked for every second. */
   dailyFiles(): Promise<readonly DailyFile[]>;
   /** Darwin's whole state, in `sR` messages. Asked for every second after a loss; null while there is none to have. */
-  snapshot(lostAt: Instant, signal: AbortSignal): Promise<XmlText | null>;
+  snapshot(signal: AbortSignal): Promise<XmlText | null>;
 }

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Readable } from 'node:stream';
+import { pipeline, type Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import type { DailyFile } from './feed.ts';
 
@@ -16,7 +16,8 @@ export async function* readText(bytes: Readable): AsyncGenerator<string> {
   const start = bytes.read() as Buffer | null;
   if (!start) return;
   bytes.unshift(start);
-  const plain = start[0] === GZIP_FIRST_BYTE ? bytes.compose(createGunzip()) : bytes;
+  // A pipeline's error also destroys its last stream, and so is thrown by reading that.
+  const plain = start[0] === GZIP_FIRST_BYTE ? pipeline(bytes, createGunzip(), () => undefined) : bytes;
   yield* plain.setEncoding('utf8');
 }
 

@@ -38,7 +38,7 @@ export function hourlySnapshots(feed: Feed, clock: Clock): PushPortFeed['snapsho
     hourRead = hour;
   }
 
-  return (_lostAt, signal) => {
+  return (signal) => {
     const now = clock.now();
     const hour = now - (now % HOUR_MS);
     if (hour === hourRead || now - askedAt < ASK_EVERY_MS) return Promise.resolve(null);

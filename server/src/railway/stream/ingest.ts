@@ -7,7 +7,7 @@ import { loadDailyFile, loadSnapshot } from './load-files.ts';
 import { eachInSlices } from './pace.ts';
 import { repeat } from './repeat.ts';
 import type { StreamState } from './state.ts';
-import { LONGEST_SILENCE_MS, lostAt } from './status.ts';
+import { hasLostMessages, LONGEST_SILENCE_MS } from './status.ts';
 import type { Store } from './store.ts';
 
 export interface IngestParts {
@@ -63,8 +63,7 @@ async function loadNewFiles({ feed, state, log }: IngestParts, change: Change): 
 }
 
 async function recover({ feed, state, clock, log, signal }: IngestParts, change: Change): Promise<void> {
-  const since = lostAt(state.status, clock.now());
-  const snapshot = since === null ? null : await feed.snapshot(since, signal);
+  const snapshot = hasLostMessages(state.status, clock.now()) && (await feed.snapshot(signal));
   if (!snapshot) return;
   await loadSnapshot(snapshot, state, change);
   log.info('Loaded a snapshot');

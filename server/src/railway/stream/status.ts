@@ -34,9 +34,8 @@ export const initialStatus = (): Status => ({
   unreadable: 0,
 });
 
-/** When messages were last lost, unless that has been made up for. */
-export function lostAt({ sequence }: Status, now: Instant): Instant | null {
-  return sequence.gaps.findLast((gap) => gap.overdueAt <= now)?.lostAt ?? null;
+export function hasLostMessages({ sequence }: Status, now: Instant): boolean {
+  return sequence.gaps.some((gap) => gap.overdueAt <= now);
 }
 
 export function hasTheDay({ hasReference, timetableMadeAt }: Status, now: Instant): boolean {
@@ -49,5 +48,5 @@ export function shortfallOf(status: Status, now: Instant): string | null {
   if (!hasTheDay(status, now)) return "Today's timetable has not been loaded";
   if (status.darwin !== 'up') return `Darwin says that it is ${status.darwin}`;
   if (status.heardAt === null || now - status.heardAt > LONGEST_SILENCE_MS) return 'No recent message has been read';
-  return lostAt(status, now) === null ? null : 'Messages were missed, and no snapshot has been taken since';
+  return hasLostMessages(status, now) ? 'Messages were missed, and no snapshot has been taken since' : null;
 }
