@@ -6,7 +6,7 @@ import { toWorld, worldPoints } from './projection.ts';
 
 const PIECE_SEGMENTS = 32;
 /** How far a line may be drawn from its true course. */
-export const TOLERANCE_POINTS = 0.5;
+const TOLERANCE_POINTS = 0.5;
 
 /** A short run of one path. It is projected and thinned only when it is first seen at a zoom level. */
 interface Piece {
