@@ -29,7 +29,7 @@ export const DestinationFilter = observer(function DestinationFilter({
   };
   return (
     <View style={[styles.filter, useRoomForText(170), { backgroundColor: usePalette().well }]}>
-      <Touchable label={label} onPress={pick} style={styles.choice}>
+      <Touchable label={label} onPress={pick} style={[styles.choice, useRoomForText(110)]}>
         <Icon glyph={ArrowRight} colour={colour} size={18} />
         <Text variant="strong" colour={colour} style={styles.name}>
           {destination?.name ?? label}
@@ -46,14 +46,13 @@ export const DestinationFilter = observer(function DestinationFilter({
 });
 
 const styles = StyleSheet.create({
-  filter: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.m },
+  filter: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', borderRadius: radius.m },
   choice: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,
     paddingLeft: space.m,
     paddingVertical: space.xs,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

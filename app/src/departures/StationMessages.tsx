@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../ui/Icon';
+import { spoken } from '../ui/phrases';
 import { RichTextView } from '../ui/RichTextView';
 import { Text } from '../ui/Text';
 import { space, usePalette } from '../ui/theme';
@@ -17,7 +18,12 @@ export function StationMessages({ messages }: { messages: RichText[] }) {
   const opening = messages[0]?.[0]?.spans.map(({ text }) => text).join('');
   return (
     <View style={{ backgroundColor: usePalette().warningWash }}>
-      <Touchable label={title} aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.summary}>
+      <Touchable
+        label={spoken(title, !isOpen && opening)}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+        style={styles.summary}
+      >
         <Icon glyph={Info} colour="warning" size={18} />
         <Text variant={isOpen ? 'label' : 'detail'} numberOfLines={1} style={styles.opening}>
           {isOpen ? title : opening}

@@ -8,6 +8,7 @@ import { PlatformBadge } from '../ui/PlatformBadge';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
+import { useRoomForText } from '../ui/use-room-for-text';
 import { CallingPoints } from './CallingPoints';
 import { FormationCard } from './FormationCard';
 import { FormedBy } from './FormedBy';
@@ -23,7 +24,7 @@ export function RailService({ service }: { service: ServiceDetail }) {
     <>
       <View style={styles.top}>
         <View style={styles.heading}>
-          <View style={styles.words}>
+          <View style={[styles.words, useRoomForText(200)]}>
             <Text role="heading" aria-level={2} variant="time">
               {serviceName(service)}
             </Text>
@@ -51,6 +52,6 @@ export function RailService({ service }: { service: ServiceDetail }) {
 
 const styles = StyleSheet.create({
   top: { gap: space.m, paddingHorizontal: space.l, paddingTop: space.xs },
-  heading: { flexDirection: 'row', gap: space.m, paddingBottom: space.xs },
-  words: { flex: 1, gap: space.xs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m, paddingBottom: space.xs },
+  words: { gap: space.xs },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { space, usePalette } from './theme';
 import { Touchable } from './Touchable';
 
@@ -13,11 +13,23 @@ interface Props {
   actions?: ReactNode;
 }
 
+// On the web, a button's own label must repeat all its text in order. A row's sentence stands for its columns instead.
+const isNamedByContent = Platform.OS === 'web';
+
 /** A full-width row under a hairline. */
-export function ListRow({ actions, ...props }: Props) {
+export function ListRow({ label, onPress, children, actions }: Props) {
   return (
     <View style={[styles.row, { borderColor: usePalette().hairline }]}>
-      <Touchable {...props} style={styles.content} />
+      <Touchable
+        label={label}
+        aria-label={isNamedByContent ? undefined : label}
+        onPress={onPress}
+        style={styles.button}
+      >
+        <View {...(isNamedByContent && { role: 'group', 'aria-label': label })} style={styles.content}>
+          {children}
+        </View>
+      </Touchable>
       {actions}
     </View>
   );
@@ -25,8 +37,8 @@ export function ListRow({ actions, ...props }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs, borderTopWidth: StyleSheet.hairlineWidth },
+  button: { flex: 1 },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,

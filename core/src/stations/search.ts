@@ -38,7 +38,7 @@ interface Match {
 }
 
 /** Lower case, without accents or punctuation. Line breaks stay, so that a whole table can be done in one pass. */
-function plain(text: string): string {
+export function plain(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
