@@ -7,15 +7,19 @@ import { FEED_OFF, healthOf, openFeeds } from './feeds/feeds.ts';
 import { createLiveBoards } from './feeds/live-boards/source.ts';
 import type { PushPortFeed } from './feeds/push-port/feed.ts';
 import { marketplacePushPort } from './feeds/push-port/marketplace.ts';
+import { TflArrivals } from './feeds/tfl/arrivals.ts';
+import { TflTransport } from './feeds/tfl/transport.ts';
 import { AnswerCache } from './http/answer-cache.ts';
 import { createApi, type Api } from './http/api.ts';
 import { departuresRoute } from './http/routes/departures.ts';
 import { healthRoute } from './http/routes/health.ts';
+import { incidentsRoute } from './http/routes/incidents.ts';
 import { openApiRoute } from './http/routes/openapi.ts';
 import { positionsRoute } from './http/routes/positions.ts';
 import { serviceRoute } from './http/routes/service.ts';
 import { stationsRoute } from './http/routes/stations.ts';
 import { trainsRoute } from './http/routes/trains.ts';
+import { IncidentSource } from './incidents/source.ts';
 import { Railway } from './railway/stream/railway.ts';
 import { Replica } from './railway/stream/replica.ts';
 import { StreamSource } from './railway/stream/source.ts';
@@ -37,10 +41,12 @@ export async function createServer({ settings, clock, log, pushPort }: ServerPar
   const feed = pushPort ?? (settings.pushPort && marketplacePushPort(settings.pushPort, feeds.RAIL_SNAPSHOT, clock));
   const replica = feed && new Replica({ feed, databaseUrl: settings.databaseUrl, clock, log });
   const stream = replica && new StreamSource(replica, clock, () => Promise.resolve(null));
+  const tfl = feeds.TFL && new TflTransport(feeds.TFL, clock);
   const parts = {
     answers: new AnswerCache(clock),
     stations: new StationDirectory(stationTable),
     rail: new Railway(createLiveBoards(feeds, settings.railCallsPerMonth, clock), stream),
+    underground: new TflArrivals(tfl, clock),
   };
 
   const api = await createApi(settings, clock, log);
@@ -48,6 +54,7 @@ export async function createServer({ settings, clock, log, pushPort }: ServerPar
   serviceRoute(api, parts);
   positionsRoute(api, parts, clock);
   trainsRoute(api, parts);
+  incidentsRoute(api, parts, new IncidentSource(feeds, tfl, parts.stations, clock));
   stationsRoute(api, parts);
   healthRoute(api, () => ({ ...healthOf(feeds), PUSH_PORT: replica?.health() ?? FEED_OFF }));
   openApiRoute(api);
