@@ -3,14 +3,20 @@ import { FEED_NAMES, type FeedName } from '@train-times/server/settings';
 import { fastify } from 'fastify';
 import type { DemoRailway } from '../railway/railway.ts';
 import { injectFaults, type Fault } from './faults.ts';
+import { incidentsFile } from './knowledgebase/incidents.ts';
+import { serviceIndicatorFile } from './knowledgebase/service-indicator.ts';
 import { departuresProduct, serviceProduct } from './live-boards/json.ts';
 import { soapEndpoint } from './live-boards/soap.ts';
 import type { StandIn } from './stand-in.ts';
+import { unifiedApi } from './tfl/tfl.ts';
 
 const STAND_INS: Partial<Record<FeedName, StandIn>> = {
   RAIL_DEPARTURES: departuresProduct,
   RAIL_SERVICE: serviceProduct,
   RAIL_SOAP: soapEndpoint,
+  RAIL_INCIDENTS: incidentsFile,
+  RAIL_STATUS: serviceIndicatorFile,
+  TFL: unifiedApi,
 };
 
 export interface DemoFeeds {
