@@ -1,0 +1,77 @@
+import type { IncidentsAnswer, UpcomingAnswer } from '@train-times/core/api/incidents';
+import type { Station } from '@train-times/core/api/stations';
+import type { Instant } from '@train-times/core/time/instant';
+import { makeAutoObservable, reaction } from 'mobx';
+import type { AppModel } from '../model/app-model';
+import { LiveAnswer } from '../model/live-answer';
+import type { StoredValue } from '../model/stored-value';
+import { searchFor } from './incident-search';
+import { CURRENT_PATH, savedIncidents, UPCOMING_PATH } from './lists';
+import { sectionsOf, type Filter, type Section } from './sections';
+
+export class IncidentsStore {
+  filter: Filter = 'all';
+  searchText = '';
+  private readonly model: AppModel;
+  private readonly current: LiveAnswer<IncidentsAnswer>;
+  private readonly upcoming: LiveAnswer<UpcomingAnswer>;
+  private readonly stored: StoredValue<IncidentsAnswer>;
+  private readonly saved: IncidentsAnswer | null;
+
+  constructor(model: AppModel) {
+    this.model = model;
+    this.current = new LiveAnswer(model.api, () => CURRENT_PATH);
+    this.upcoming = new LiveAnswer(model.api, () => UPCOMING_PATH);
+    this.stored = savedIncidents(model.services.storage);
+    this.saved = this.stored.read();
+    makeAutoObservable<this, 'model' | 'saved'>(this, { model: false, saved: false, sectionsAt: false });
+  }
+
+  get answer(): IncidentsAnswer | null {
+    return this.current.answer ?? this.saved;
+  }
+
+  get failure() {
+    return this.current.failure;
+  }
+
+  /** The server has answered, but for some of its feeds. Each of their sections then says so for itself. */
+  get isMissingAFeed(): boolean {
+    return !this.failure && this.current.answer?.stale === true;
+  }
+
+  /** The board's station and destination, and the favourites. */
+  get yourStations(): Station[] {
+    const { preferences, whereabouts, stations } = this.model;
+    const { nearestMode, selectedStationId, destinationFilterId, favourites } = preferences.current;
+    const nearestId = nearestMode ? whereabouts.nearby[0]?.station.id : null;
+    const ids = new Set([nearestId ?? selectedStationId, destinationFilterId, ...favourites]);
+    return [...ids].flatMap((id) => stations.directory.find(id ?? '') ?? []);
+  }
+
+  sectionsAt(now: Instant): Section[] {
+    const { answer, upcoming, filter, yourStations, searchText } = this;
+    const search = searchText.trim() ? searchFor(searchText, this.model.stations.directory) : null;
+    return answer ? sectionsOf({ answer, upcoming, filter, yourStations, search, now }) : [];
+  }
+
+  search(text: string): void {
+    this.searchText = text;
+  }
+
+  show(filter: Filter, searchText = this.searchText): void {
+    this.filter = filter;
+    this.searchText = searchText;
+  }
+
+  watch(): () => void {
+    const save = (answer: IncidentsAnswer | null) => answer && this.stored.write(answer);
+    const stops = [this.current.watch(), this.upcoming.watch(), reaction(() => this.current.answer, save)];
+    return () => stops.forEach((stop) => stop());
+  }
+
+  refresh(): Promise<void> {
+    void this.upcoming.refresh();
+    return this.current.refresh();
+  }
+}
