@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useAppModel } from '../model/app-model';
 import { useWatch } from '../model/use-watch';
 import { Screen } from '../ui/Screen';
+import { UndergroundBoard } from '../underground/UndergroundBoard';
 import { BoardStore } from './board-store';
 import { NoStation } from './NoStation';
 import { RailBoard } from './RailBoard';
@@ -12,5 +13,11 @@ export const DeparturesScreen = observer(function DeparturesScreen() {
   const [board] = useState(() => new BoardStore(model));
   useWatch(board);
   const { station } = board;
-  return <Screen>{station ? <RailBoard board={board} station={station} /> : <NoStation board={board} />}</Screen>;
+  return (
+    <Screen>
+      {!station && <NoStation board={board} />}
+      {station?.type === 'rail' && <RailBoard board={board} station={station} />}
+      {station?.type === 'underground' && <UndergroundBoard key={station.id} board={board} station={station} />}
+    </Screen>
+  );
 });

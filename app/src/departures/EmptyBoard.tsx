@@ -26,17 +26,24 @@ export const EmptyBoard = observer(function EmptyBoard({
   if (freshness !== 'live') return <Unavailable cause={freshness} onRetry={() => board.live.refresh()} />;
 
   const { destination, kind, kinds } = board;
+  // TfL predicts only so far ahead.
+  const isUnderground = board.station?.type === 'underground';
   const later = kind === 'departures' && kinds.includes('later') && (
     <Button label="See later trains" onPress={() => board.showKind('later')} />
   );
   if (!destination) {
     return (
-      <EmptyState glyph={Moon} title={TITLES[kind]} advice="Check again later, or try another station.">
+      <EmptyState
+        glyph={Moon}
+        title={isUnderground ? 'No trains in the next 30 minutes' : TITLES[kind]}
+        advice="Check again later, or try another station."
+      >
         {later}
       </EmptyState>
     );
   }
-  const advice = `Nothing goes there directly ${kind === 'later' ? 'tonight' : 'in the next 2 hours'}. You may need to change trains.`;
+  const span = kind === 'later' ? 'tonight' : `in the next ${isUnderground ? '30 minutes' : '2 hours'}`;
+  const advice = `Nothing goes there directly ${span}. You may need to change trains.`;
   return (
     <EmptyState glyph={Signpost} title={`No trains to ${destination.name}`} advice={advice}>
       {later}

@@ -6,8 +6,10 @@ import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
 import type { RowWords } from './row-words';
 
+export type Notes = Pick<RowWords, 'warnings' | 'reason' | 'badges' | 'leave'>;
+
 /** What only some rows have to say, most urgent first. */
-export function RowNotes({ words: { warnings, reason, badges, leave } }: { words: RowWords }) {
+export function RowNotes({ words: { warnings, reason, badges, leave } }: { words: Notes }) {
   return (
     <>
       {warnings.map(({ tone, words }) => (

@@ -1,6 +1,7 @@
 import type { BoardKind, DeparturesAnswer } from '@train-times/core/api/departures';
 import type { Station } from '@train-times/core/api/stations';
 import { distanceMetres } from '@train-times/core/geometry/place';
+import { stopsMeant } from '@train-times/core/stations/stops-meant';
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { apiPath } from '../model/api';
 import type { AppModel } from '../model/app-model';
@@ -46,9 +47,7 @@ export class BoardStore {
 
   /** The filter lies idle where it cannot apply, as when nearest mode follows a commuter to that very station. */
   get destination(): Station | null {
-    const destination = this.find(this.model.preferences.current.destinationFilterId);
-    const applies = destination?.type === this.station?.type && destination?.id !== this.station?.id;
-    return applies && this.kind !== 'arrivals' ? destination : null;
+    return this.alightingId !== null && this.kind !== 'arrivals' ? this.filter : null;
   }
 
   get interchanges(): Station[] {
@@ -108,7 +107,7 @@ export class BoardStore {
   }
 
   showReturnJourney(): void {
-    if (this.station && this.destination) chooseBoard(this.model.preferences, this.destination.id, this.station.id);
+    if (this.station && this.alightingId) chooseBoard(this.model.preferences, this.alightingId, this.station.id);
   }
 
   clearDestination(): void {
@@ -127,6 +126,17 @@ export class BoardStore {
     const isAllowed = whereabouts.permission === 'granted';
     if (isAllowed) preferences.update({ nearestMode: true });
     return isAllowed;
+  }
+
+  private get filter(): Station | null {
+    return this.find(this.model.preferences.current.destinationFilterId);
+  }
+
+  /** Where to get off for the filter's station, which may be on the other network. */
+  private get alightingId(): string | null {
+    const { station, filter } = this;
+    if (!station || !filter || filter === station) return null;
+    return stopsMeant(this.model.stations.directory, station, filter)[0] ?? null;
   }
 
   /** Only the plain departures are saved: they are what the app opens on. */

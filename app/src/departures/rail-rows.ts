@@ -1,12 +1,10 @@
 import type { Departure } from '@train-times/core/api/departures';
 import { minutesBetween } from '@train-times/core/railway/lateness';
 import type { Instant } from '@train-times/core/time/instant';
+import { spareMinutes } from './walking';
 
 /** How long a train stays on an old board after its time, in case it was held up. */
 const GRACE_MINUTES = { timed: 5, delayed: 60 };
-/** A late train can make up this much of its forecast. */
-const RECOVERY_MINUTES = 2;
-const DOOR_TO_TRAIN_MINUTES = 2;
 const MOST_WALKING_HINTS = 3;
 
 export interface RailRow {
@@ -21,14 +19,6 @@ interface Circumstances {
   readonly now: Instant;
   readonly isLive: boolean;
   readonly walkMinutes: number | null;
-}
-
-/** How long the user can wait before setting off. Null if the train cannot be caught, or is of no use. */
-function spareMinutes(departure: Departure, minutesAway: number, walkMinutes: number): number | null {
-  const spare = minutesAway - walkMinutes - DOOR_TO_TRAIN_MINUTES;
-  if (departure.isCancelled || departure.journey?.isCallCancelled || spare < 0) return null;
-  const recovery = Math.min(RECOVERY_MINUTES, Math.max(0, departure.lateMinutes ?? 0));
-  return Math.max(0, spare - recovery);
 }
 
 /** The rows of a rail board. The first few trains that can be reached on foot say when to set off. */

@@ -27,8 +27,13 @@ function Diagram({ label, rows }: { label: string; rows: DiagramRow[] }) {
   );
 }
 
+interface Props {
+  service: ServiceDetail;
+  rows?: DiagramRow[];
+}
+
 /** A service as a line diagram, with the train on it and its portions after it. It does not scroll by itself. */
-export function CallingPoints({ service }: { service: ServiceDetail }) {
+export function CallingPoints({ service, rows = serviceRows(service) }: Props) {
   // No more is folded than on opening, so that rows do not go from under the reader as the train moves on.
   const [mostFolded, setMostFolded] = useState(() => foldedCount(service));
   const folded = Math.min(mostFolded, foldedCount(service));
@@ -43,7 +48,7 @@ export function CallingPoints({ service }: { service: ServiceDetail }) {
           />
         </View>
       )}
-      <Diagram label="Calling points" rows={serviceRows(service).slice(folded)} />
+      <Diagram label="Calling points" rows={rows.slice(folded)} />
       {service.portions.map((portion, index) => (
         <Fragment key={index}>
           <SectionHeading title={portionName(portion)} />

@@ -5,11 +5,11 @@ import { radius, usePalette } from '../ui/theme';
 import type { DiagramRow } from './diagram';
 
 /** One point's share of the line diagram. */
-export function DiagramLine({ row: { point, above, below, train } }: { row: DiagramRow }) {
+export function DiagramLine({ row: { point, above, below, train, colour } }: { row: DiagramRow }) {
   const palette = usePalette();
-  const colours = { ahead: palette.ink, spent: palette.hairline, none: 'transparent' };
+  const colours = { ahead: colour ?? palette.ink, spent: palette.hairline, none: 'transparent' };
   const isAhead = above === 'ahead' || below === 'ahead';
-  const mark = { backgroundColor: palette.ground, borderColor: isAhead ? palette.ink : palette.muted };
+  const mark = { backgroundColor: palette.ground, borderColor: isAhead ? colours.ahead : palette.muted };
   return (
     <View style={styles.column}>
       <View style={[styles.stretch, { backgroundColor: colours[above] }]} />

@@ -15,7 +15,7 @@ export function PointRow({ row }: { row: DiagramRow }) {
   const struck = isCancelled && styles.struck;
   const platform = isPass || isCancelled ? null : point.platform;
   const label = spoken(
-    `${scheduled} ${name}`,
+    `${scheduled} ${name}`.trim(),
     isPass && 'pass',
     status.words,
     platform && `platform ${platform}`,
@@ -29,7 +29,7 @@ export function PointRow({ row }: { row: DiagramRow }) {
       style={[styles.row, isBoardStation && { backgroundColor: well }]}
     >
       <Text variant={isPass ? 'body' : 'strong'} colour={colour} style={[styles.time, struck]}>
-        {scheduled}
+        {scheduled || '–'}
       </Text>
       <DiagramLine row={row} />
       <View style={styles.words}>
@@ -41,7 +41,7 @@ export function PointRow({ row }: { row: DiagramRow }) {
             {isPass ? passWords(row) : platform && `Plat ${platform}`}
           </Text>
         </View>
-        {!isPass && (
+        {!isPass && status.words !== '' && (
           <Text variant="detail" colour={status.tone}>
             {status.words}
           </Text>

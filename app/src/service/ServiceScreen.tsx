@@ -19,6 +19,7 @@ import { RefreshButton } from '../ui/RefreshButton';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Unavailable } from '../ui/Unavailable';
+import { TubeService } from '../underground/TubeService';
 import { RailService } from './RailService';
 import { serviceName } from './service-name';
 import { servicePath } from './service-path';
@@ -45,6 +46,7 @@ export const ServiceScreen = observer(function ServiceScreen() {
       </Screen>
     );
   }
+  const shown = { ...service, stale: freshness !== 'live' };
   return (
     <Screen>
       <ScreenHeader title="Service">
@@ -56,7 +58,11 @@ export const ServiceScreen = observer(function ServiceScreen() {
         />
       </ScreenHeader>
       <ScrollView key={serviceId} refreshControl={<PullToRefresh onRefresh={refresh} />}>
-        <RailService service={{ ...service, stale: freshness !== 'live' }} />
+        {shown.underground ? (
+          <TubeService service={shown} train={shown.underground} />
+        ) : (
+          <RailService service={shown} />
+        )}
         <FeedCredit network={service.mode} />
       </ScrollView>
       <SafeAreaView edges={['bottom']}>

@@ -18,6 +18,8 @@ export interface DiagramRow {
   /** The station whose board the user came from. */
   readonly isBoardStation?: boolean;
   readonly notes?: string[];
+  /** An Underground line's colour, to draw with in place of ink. */
+  readonly colour?: string;
 }
 
 /** What happened at a point, or is expected to. Only trouble has colour, so that it stands out of a long list. */

@@ -1,5 +1,6 @@
 import type { DeparturesAnswer } from '@train-times/core/api/departures';
 import type { Station } from '@train-times/core/api/stations';
+import { stopsMeant } from '@train-times/core/stations/stops-meant';
 import { useLocalSearchParams } from 'expo-router';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { observer } from 'mobx-react-lite';
@@ -28,7 +29,7 @@ export const DestinationScreen = observer(function DestinationScreen() {
 const Picker = observer(function Picker({ from }: { from: Station }) {
   const model = useAppModel();
   const [text, setText] = useState('');
-  const canBeDestination = ({ id, type }: Station) => type === from.type && id !== from.id;
+  const canBeDestination = (to: Station) => to !== from && stopsMeant(model.stations.directory, from, to).length > 0;
   const matches = useStationSearch(text, from.type)?.filter(canBeDestination);
   const { answer } = useLiveAnswer<DeparturesAnswer>(apiPath('/departures', { station: from.id }));
 

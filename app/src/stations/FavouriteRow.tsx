@@ -5,6 +5,8 @@ import { apiPath } from '../model/api';
 import { freshnessOf } from '../model/freshness';
 import { useLiveAnswer } from '../model/use-live-answer';
 import { useNow } from '../model/use-now';
+import { tubeRows } from '../underground/board-items';
+import { trainSentence } from '../underground/tube-words';
 import { StationRow, type StationRowProps } from './StationRow';
 
 const WITHOUT_A_TRAIN = {
@@ -17,7 +19,13 @@ const WITHOUT_A_TRAIN = {
 /** A station with its next train that is running. */
 export const FavouriteRow = observer(function FavouriteRow(props: StationRowProps) {
   const live = useLiveAnswer<DeparturesAnswer>(apiPath('/departures', { station: props.station.id }));
-  const freshness = freshnessOf(live, useNow());
+  const now = useNow();
+  const freshness = freshnessOf(live, now);
+  if (freshness === 'live' && props.station.type === 'underground') {
+    const rows = tubeRows(live.answer?.departures ?? [], now);
+    const soonest = rows.find(({ isArrivalOnly }) => !isArrivalOnly) ?? rows[0];
+    return <StationRow {...props} detail={soonest ? trainSentence(soonest) : 'No trains in the next 30 minutes'} />;
+  }
   const next = freshness === 'live' && live.answer?.departures.find(({ isCancelled }) => !isCancelled);
   if (!next) return <StationRow {...props} detail={WITHOUT_A_TRAIN[freshness]} />;
   const service = next.vehicle === 'train' ? next.scheduled : `${next.scheduled} ${next.vehicle}`;

@@ -8,19 +8,22 @@ interface Props {
   label: string;
   onPress: () => void;
   glyph?: Glyph;
+  /** An Underground line's colour. */
+  swatch?: string;
   /** A switch or a radio button shows `isOn`; a plain button has no state. */
   role?: 'button' | 'switch' | 'radio';
   isOn?: boolean;
   disabled?: boolean;
 }
 
-export function Chip({ label, glyph, role = 'button', isOn, ...props }: Props) {
+export function Chip({ label, glyph, swatch, role = 'button', isOn, ...props }: Props) {
   const palette = usePalette();
   const colour = isOn ? 'onInk' : 'ink';
   return (
     <Touchable {...props} label={label} role={role} aria-checked={isOn} style={styles.target}>
       <View style={[styles.chip, { backgroundColor: isOn ? palette.ink : palette.well }]}>
         {glyph && <Icon glyph={glyph} colour={colour} size={16} />}
+        {swatch && <View style={[styles.swatch, { backgroundColor: swatch }]} />}
         <Text variant="label" colour={colour} style={styles.label}>
           {label}
         </Text>
@@ -40,5 +43,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.l,
   },
+  swatch: { width: 10, height: 10, borderRadius: radius.round },
   label: { flexShrink: 1 },
 });
