@@ -7,11 +7,9 @@ import { useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnUI } from 'react-native-worklets';
-import { useAppModel } from '../model/app-model';
 import { panBy, type CameraRig } from './camera/camera-rig';
 import { mapGestures } from './camera/map-gestures';
 import { useWheelAndKeys } from './camera/use-wheel-and-keys';
-import { viewWords } from './map-words';
 import type { TrackerStore } from './tracker-store';
 
 /** About as much of the foot of the map as a train's card covers. */
@@ -26,7 +24,6 @@ interface Props {
 
 /** Takes the touches, wheel and keys meant for the map, and says in words where it is looking. */
 export const MapSurface = observer(function MapSurface({ store, rig, subjectsAt, children }: Props) {
-  const model = useAppModel();
   const surface = useRef<View>(null);
   const listeners = useMemo(() => ({ onPan: () => store.releaseCamera(), onZoom: () => store.keepZoom() }), [store]);
   const gestures = useMemo(
@@ -35,9 +32,8 @@ export const MapSurface = observer(function MapSurface({ store, rig, subjectsAt,
   );
   useWheelAndKeys(surface, rig, listeners);
 
-  const label = store.viewport ? viewWords(store.viewport, model) : 'Map';
   return (
-    <View ref={surface} accessible role="img" aria-label={label} tabIndex={0} style={StyleSheet.absoluteFill}>
+    <View ref={surface} accessible role="img" aria-label={store.viewWords} tabIndex={0} style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={gestures}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           {children}

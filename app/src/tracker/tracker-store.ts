@@ -6,6 +6,7 @@ import { makeAutoObservable, observableRef, observableStruct, reaction } from 'm
 import type { AppModel } from '../model/app-model';
 import { setMoving, type MovingTrain } from '../model/live-trains';
 import { MapTrains } from './map-trains';
+import { viewWords } from './map-words';
 
 const BRITAIN: Shot = { centre: { lat: 54.6, lon: -2.6 }, radiusMetres: 330_000 };
 const USER_RADIUS_METRES = 800;
@@ -65,6 +66,10 @@ export class TrackerStore {
     return (
       this.trains.find(({ train }) => train.runKey === runKey || train.serviceId === this.selectedServiceId) ?? null
     );
+  }
+
+  get viewWords(): string {
+    return this.viewport ? viewWords(this.viewport, this.model) : 'Map';
   }
 
   toggleAllTrains(): void {

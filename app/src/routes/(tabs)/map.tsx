@@ -1,1 +1,2 @@
+export { MapFailure as ErrorBoundary } from '../../tracker/MapFailure';
 export { TrackerScreen as default } from '../../tracker/TrackerScreen';
