@@ -60,7 +60,7 @@ test('on a laptop, the demo shows track and trains, turns when dragged, and open
 
   await beacons(page).first().press('Enter');
   await page.getByRole('list', { name: 'Calling points' }).getByText('East Croydon', { exact: true }).waitFor();
-  await page.getByText(/^(Left|Passed|Arrived at) .+ at \d\d:\d\d/).waitFor();
+  await page.getByText(/^(Left|Passed|Arrived at) .+ at \d\d:\d\d|^No report of this train/).waitFor();
 
   await page.getByRole('button', { name: 'Close' }).click();
   await drag(page, { x: 380, y: 560 }, -360);

@@ -6,6 +6,7 @@ import { observer } from 'mobx-react-lite';
 import type { ComponentProps } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAppModel } from '../model/app-model';
+import { openSettings } from '../platform/open-settings';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { usePalette } from '../ui/theme';
@@ -23,8 +24,7 @@ function Obstacle({ children, ...words }: ComponentProps<typeof EmptyState>) {
 }
 
 export const NoLocation = observer(function NoLocation() {
-  const { whereabouts, services } = useAppModel();
-  const { openSettings } = services.camera;
+  const { whereabouts } = useAppModel();
   const isRefused = whereabouts.permission === 'refused';
   const reason = 'Trains are placed by their direction from you. Your location never leaves this device.';
   return (
@@ -43,7 +43,6 @@ export const NoLocation = observer(function NoLocation() {
 });
 
 export function NoCamera({ cause, onRetry }: { cause: 'refused' | 'unavailable'; onRetry: () => void }) {
-  const { openSettings } = useAppModel().services.camera;
   const retry = <Button label="Try again" onPress={onRetry} />;
   if (cause === 'unavailable') {
     return (

@@ -12,7 +12,7 @@ import { describeTrain, type TrainWords } from './train-words';
 
 const MARKER_REACH_METRES = 10_000;
 
-export type Beacon = TrainWords & Placing;
+type Beacon = TrainWords & Placing;
 
 /** What is open at the foot of the view. */
 type Panel = 'trains' | 'lineUp' | Beacon | null;

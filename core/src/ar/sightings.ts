@@ -28,7 +28,7 @@ export interface Direction {
   readonly side: Side;
 }
 
-export interface Sighting extends Direction {
+interface Sighting extends Direction {
   /** Null when it is beyond an edge. */
   readonly point: Point | null;
   /** Null also when there is no room. */

@@ -11,10 +11,9 @@ export interface Label extends Size {
   readonly reachPoints: number;
 }
 
-export const LEAST_GAP_POINTS = 2;
-/** A label needs this much room to move into a place, but only the least gap to stay, so that none flickers. */
+/** A label needs more room to move into a place than to stay there, so that none flickers. */
 const MOVING_GAP = { x: 24, y: 8 };
-const STAYING_GAP = { x: LEAST_GAP_POINTS, y: LEAST_GAP_POINTS };
+const STAYING_GAP = { x: 2, y: 2 };
 
 function fits(box: Box, gap: Point, area: Box, taken: readonly Box[]): boolean {
   'worklet';

@@ -8,7 +8,7 @@ const SLEEPER = { lengthMetres: 2.5, widthMetres: 0.25 };
 /** Further off, sleepers are under a point apart on screen. */
 const SLEEPER_REACH_METRES = 90;
 
-export interface TrackShapes {
+interface TrackShapes {
   readonly beds: Shape[];
   readonly rails: Shape[];
   readonly sleepers: Shape[];

@@ -33,7 +33,7 @@ const day = {
   lamp: '#F4F1E6',
 };
 
-export type Lighting = typeof day;
+type Lighting = typeof day;
 export type Material = keyof Lighting;
 
 const dusk: Lighting = {

@@ -30,7 +30,6 @@ export function fixedCamera(report = { width: 3, height: 4 }) {
   const camera = {
     report,
     isOn: false,
-    openSettings: jest.fn(),
     Preview({ onReport }) {
       useEffect(() => {
         camera.isOn = true;

@@ -3,5 +3,4 @@ import type { CameraService } from './types';
 
 export const deviceCamera: CameraService = {
   Preview: lazy(() => import('./BrowserPreview')),
-  openSettings: null,
 };

@@ -11,6 +11,4 @@ export interface PreviewProps {
 export interface CameraService {
   /** Asks for the back camera if need be, and covers its parent with the picture for as long as it is mounted. */
   readonly Preview: ComponentType<PreviewProps>;
-  /** Opens the settings where a refusal is undone. Null in a browser, which lets no page do that. */
-  readonly openSettings: (() => void) | null;
 }
