@@ -19,7 +19,7 @@ const SERVICES: Record<string, Row[]> = {
     ['EBY', 'HLT', 6, 'NBP'],
     ['WCY', 'HLT', 18, 'WOF'],
   ],
-  circle: [['HSC', 'ERC', 10]],
+  circle: [['HSC', 'ERC', 9]],
   district: [
     ['EBY', 'UPM', 10],
     ['RMD', 'UPM', 10],
@@ -64,7 +64,7 @@ export interface Pattern {
   readonly calls: readonly { readonly stop: Station; readonly afterMs: number }[];
   readonly via: Station | undefined;
   readonly everyMs: number;
-  /** Spreads a line's patterns through the interval. */
+  /** Spreads a line's trains evenly where most of them meet. */
   readonly offsetMs: number;
   /** Its place among the line's patterns. */
   readonly index: number;
@@ -91,16 +91,23 @@ function timed(stops: readonly Station[]): Pattern['calls'] {
   });
 }
 
-export const PATTERNS: readonly Pattern[] = undergroundLines.flatMap((line) =>
-  SERVICES[line.id]!.flatMap(([from, to, everyMinutes, via], row, rows) =>
-    [stopsOf(line.id, from, to, via), stopsOf(line.id, to, from, via)].map(({ direction, stops }, way) => ({
-      line,
-      direction,
-      calls: timed(stops),
-      via: stops.find(({ id }) => id.slice(-3) === via),
-      everyMs: everyMinutes * MINUTE_MS,
-      offsetMs: (row / rows.length + (line.id === 'circle' ? 0.5 : 0)) * everyMinutes * MINUTE_MS,
-      index: row * 2 + way,
+function patternsOf(line: UndergroundLine): Pattern[] {
+  const rows = SERVICES[line.id]!;
+  const runs = rows.flatMap(([from, to, everyMinutes, via], row) =>
+    [stopsOf(line.id, from, to, via), stopsOf(line.id, to, from, via)].map((run) => ({
+      ...run,
+      row,
+      via,
+      everyMinutes,
     })),
-  ),
-);
+  );
+  const runsThrough = (stop: Station) => runs.filter(({ stops }) => stops.includes(stop)).length;
+  const [busiest] = runs.flatMap(({ stops }) => stops).sort((a, b) => runsThrough(b) - runsThrough(a));
+  return runs.map(({ direction, stops, row, via, everyMinutes }, index) => {
+    const [calls, everyMs] = [timed(stops), everyMinutes * MINUTE_MS];
+    const offsetMs = (everyMs * row) / rows.length - (calls.find(({ stop }) => stop === busiest)?.afterMs ?? 0);
+    return { line, direction, calls, via: stops.find(({ id }) => id.slice(-3) === via), everyMs, offsetMs, index };
+  });
+}
+
+export const PATTERNS: readonly Pattern[] = undergroundLines.flatMap(patternsOf);

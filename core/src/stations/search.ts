@@ -2,8 +2,8 @@ import type { Station } from '../api/stations.ts';
 
 const MOST_RESULTS = 30;
 const LONGEST_QUERY = 80;
-/** With fewer letters than this, one slip matches nearly everything. */
-const FEWEST_LETTERS_FOR_A_SLIP = 3;
+/** With fewer letters than this, a slip in the start of a name would match a great many, so it must be all of one. */
+const FEWEST_LETTERS_FOR_A_START = 5;
 
 const SHORTHAND = new Map([
   ['x', 'cross'],
@@ -84,7 +84,6 @@ function rankAsTyped(entry: Entry, words: string[], letters: string): number | n
 function rankDespiteSlip(entry: Entry, letters: string): number | null {
   const names = [entry.letters, withoutLondon(entry.letters)];
   if (names.some((name) => lengthDespiteSlip(name, letters) >= name.length)) return RANK.name;
-  if (letters.length === FEWEST_LETTERS_FOR_A_SLIP) return null;
   if (names.some((name) => lengthDespiteSlip(name, letters) > 0)) return RANK.start;
   return endings(entry).some((name) => lengthDespiteSlip(name, letters) > 0) ? RANK.words : null;
 }
@@ -135,12 +134,14 @@ export class StationSearch {
   }
 
   private despiteSlip(letters: string): Station[] {
-    if (letters.length < FEWEST_LETTERS_FOR_A_SLIP) return [];
+    const longest = letters.length < FEWEST_LETTERS_FOR_A_START ? letters.length + 1 : Infinity;
     // One slip spoils the letters on only one side of the middle one.
     const middle = Math.floor(letters.length / 2);
     const head = letters.slice(0, middle);
     const tail = letters.slice(middle + 1);
-    const candidates = this.entries.filter((entry) => entry.letters.includes(head) || entry.letters.includes(tail));
+    const candidates = this.entries.filter(
+      (entry) => entry.letters.length <= longest && (entry.letters.includes(head) || entry.letters.includes(tail)),
+    );
     return best(candidates, (entry) => rankDespiteSlip(entry, letters));
   }
 }

@@ -11,7 +11,8 @@ export interface KafkaSettings {
   readonly topic: string;
 }
 
-type KafkaRecord = Message<string, string | undefined, string, string>;
+/** Kafka allows a record with no value. */
+type KafkaRecord = Pick<Message, 'partition' | 'commit'> & { readonly value?: string };
 
 export const MAX_BATCH = 5000;
 /** How long the group waits for a server that has died before its successor is given the topic. */
@@ -36,7 +37,6 @@ export async function* consumeKafka(settings: KafkaSettings, signal: AbortSignal
     bootstrapBrokers: [host],
     ...(protocol !== 'kafka:' && {
       tls: {},
-      tlsServerName: true,
       sasl: { mechanism: 'PLAIN', username: settings.key, password: settings.secret },
     }),
     deserializers: stringDeserializers,
