@@ -1,5 +1,6 @@
 import { AppModelProvider } from '@train-times/app/src/model/AppModelProvider';
 import { act, renderRouter } from 'expo-router/testing-library';
+import { randomUUID } from 'node:crypto';
 import { memoryStorage } from '../../support/memory-storage';
 import { fixedAttitude, fixedCamera } from './ar-devices';
 
@@ -63,6 +64,7 @@ export async function launch({
     apiUrl: 'http://server.test',
     fetch: server.fetch,
     clock: { now: () => Date.now() },
+    createUuid: randomUUID,
     storage: memoryStorage({ ...accepted, ...stored }),
     location: fixedLocation(place, preferences !== null),
     attitude: fixedAttitude(0),
