@@ -7,6 +7,7 @@ import { createServer } from '@train-times/server/server';
 import { readSettings } from '@train-times/server/settings';
 import { pino } from 'pino';
 import { startFeeds, type DemoFeeds } from './feeds/feeds.ts';
+import { createDemoScheduleFeed } from './feeds/network-rail-schedule.ts';
 import { DemoPushPort, NEWS_INTERVAL_MS } from './feeds/push-port/push-port.ts';
 import { loadDemoRailway } from './railway/railway.ts';
 
@@ -40,7 +41,8 @@ async function whenStreaming(url: string): Promise<void> {
   for (;;) {
     const { feeds } = healthAnswer.parse(await (await fetch(`${url}/health`)).json());
     const { state, ageSeconds } = feeds.PUSH_PORT!;
-    if (state === 'ok' && ageSeconds! * SECOND_MS < NEWS_INTERVAL_MS) return;
+    const isCurrent = state === 'ok' && ageSeconds! * SECOND_MS < NEWS_INTERVAL_MS;
+    if (isCurrent && feeds.SCHEDULE!.state !== 'waiting') return;
     await sleep(HEALTH_POLL_MS);
   }
 }
@@ -50,11 +52,12 @@ export async function startDemo({ clock, databaseUrl, port = 0, stream = true, e
   const railway = loadDemoRailway();
   const feeds = await startFeeds(railway, clock);
   const pushPort = new DemoPushPort(railway, clock);
+  const schedule = createDemoScheduleFeed(railway.services, clock);
   const settings = readSettings({ ...DEMO_SETTINGS, ...feeds.env, ...env, DATABASE_URL: databaseUrl });
   const log = pino({ level: settings.logLevel });
   const db = connectDatabase(settings.databaseUrl, log);
   await migrate(db);
-  const server = await createServer({ settings, clock, db, log, ...(stream && { pushPort }) });
+  const server = await createServer({ settings, clock, db, log, ...(stream && { pushPort, schedule }) });
   const url = await server.listen({ host: settings.host, port });
 
   return {

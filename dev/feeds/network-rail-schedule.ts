@@ -1,5 +1,6 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type Instant } from '@train-times/core/time/instant';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type Clock, type Instant } from '@train-times/core/time/instant';
 import { railClock, railDate } from '@train-times/core/time/rail-time';
+import type { ScheduleFeed } from '@train-times/server/feeds/schedule/extract';
 import { STOCK, type Stock } from '../railway/fleet.ts';
 import type { Service, Train } from '../railway/model.ts';
 import { endOf, headcodeOf, planningCodesOf, startOf } from '../railway/train.ts';
@@ -53,4 +54,12 @@ export function scheduleExtract(services: readonly Service[], madeAt: Instant): 
   return [{ JsonTimetableV1: heading }, ...schedules, { EOF: true }]
     .map((record) => `${JSON.stringify(record)}\n`)
     .join('');
+}
+
+/** Always lists one full extract, created at the current time. */
+export function createDemoScheduleFeed(services: readonly Service[], clock: Clock): ScheduleFeed {
+  return () => {
+    const createdAt = clock.now();
+    return Promise.resolve([{ name: 'toc-full', read: () => [scheduleExtract(services, createdAt)] }]);
+  };
 }

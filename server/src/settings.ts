@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { PushPortSettings } from './feeds/push-port/marketplace.ts';
+import { createIntegerSchema, createSettingReader, httpUrlSchema, type Environment } from './setting-reader.ts';
 
 const MARKETPLACE = 'https://api1.raildata.org.uk';
 
@@ -27,14 +28,7 @@ export interface FeedSettings {
 
 export type Settings = ReturnType<typeof readSettings>;
 
-/** Its message is one line that names the setting. It never holds the value, which may be a secret. */
-export class BadSetting extends Error {}
-
-const wholeNumber = (least: number, most = 1e12) =>
-  z.coerce.number(`must be a whole number from ${least} to ${most}`).int().min(least).max(most);
-
 const feedKey = z.string('must be printable ASCII with no spaces').regex(/^[!-~]+$/);
-const feedUrl = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 const brokerUrl = z
   .string()
   .transform((address) => (address.includes('://') ? address : `kafkas://${address}`))
@@ -52,44 +46,41 @@ const proxies = z
     'must list IP addresses or CIDR ranges, with commas between',
   );
 
-export function readSettings(env: Readonly<Record<string, string | undefined>>) {
-  function read<T>(name: string, schema: z.ZodType<T>): T {
-    const result = schema.safeParse(env[name]?.trim() || undefined);
-    if (!result.success) throw new BadSetting(`${name} ${result.error.issues[0]!.message}.`);
-    return result.data;
-  }
+export function readSettings(env: Environment) {
+  const readSetting = createSettingReader(env);
 
   function readFeed(name: FeedName): FeedSettings | null {
-    const key = read(`${name}_KEY`, feedKey.optional());
-    const url = read(`${name}_URL`, feedUrl.default(FEED_URLS[name]));
+    const key = readSetting(`${name}_KEY`, feedKey.optional());
+    const url = readSetting(`${name}_URL`, httpUrlSchema.default(FEED_URLS[name]));
     return key ? { key, url } : null;
   }
 
   function readPushPort(): PushPortSettings | null {
-    const key = read('PUSH_PORT_KEY', feedKey.optional());
+    const key = readSetting('PUSH_PORT_KEY', feedKey.optional());
     if (!key) return null;
-    const needed = z.string('must be set, since PUSH_PORT_KEY is');
+    const requiredString = z.string('must be set, since PUSH_PORT_KEY is');
     return {
       key,
-      secret: read('PUSH_PORT_SECRET', needed),
-      group: read('PUSH_PORT_GROUP', needed),
-      timetableFolder: read('TIMETABLE_FOLDER', needed),
-      url: read('PUSH_PORT_URL', brokerUrl.default(PUSH_PORT_URL)),
-      topic: read('PUSH_PORT_TOPIC', z.string().default(PUSH_PORT_TOPIC)),
+      secret: readSetting('PUSH_PORT_SECRET', requiredString),
+      group: readSetting('PUSH_PORT_GROUP', requiredString),
+      timetableDirectory: readSetting('TIMETABLE_DIRECTORY', requiredString),
+      url: readSetting('PUSH_PORT_URL', brokerUrl.default(PUSH_PORT_URL)),
+      topic: readSetting('PUSH_PORT_TOPIC', z.string().default(PUSH_PORT_TOPIC)),
     };
   }
 
   const feeds = Object.fromEntries(FEED_NAMES.map((name) => [name, readFeed(name)]));
   return {
-    port: read('PORT', wholeNumber(0, 65_535).default(3000)),
-    host: read('HOST', z.string().default('127.0.0.1')),
-    databaseUrl: read('DATABASE_URL', databaseUrl),
-    logLevel: read('LOG_LEVEL', logLevel.default('info')),
-    rateLimitPerMinute: read('RATE_LIMIT_PER_MINUTE', wholeNumber(1).default(6000)),
-    trustedProxies: read('TRUSTED_PROXIES', proxies.optional()),
-    railCallsPerMonth: read('RAIL_CALLS_PER_MONTH', wholeNumber(1).default(5_000_000)),
+    port: readSetting('PORT', createIntegerSchema(0, 65_535).default(3000)),
+    host: readSetting('HOST', z.string().default('127.0.0.1')),
+    databaseUrl: readSetting('DATABASE_URL', databaseUrl),
+    logLevel: readSetting('LOG_LEVEL', logLevel.default('info')),
+    rateLimitPerMinute: readSetting('RATE_LIMIT_PER_MINUTE', createIntegerSchema(1).default(6000)),
+    trustedProxies: readSetting('TRUSTED_PROXIES', proxies.optional()),
+    railCallsPerMonth: readSetting('RAIL_CALLS_PER_MONTH', createIntegerSchema(1).default(5_000_000)),
     /** Null for a feed that is off. */
     feeds: feeds as Record<FeedName, FeedSettings | null>,
     pushPort: readPushPort(),
+    scheduleDirectory: readSetting('SCHEDULE_DIRECTORY', z.string().optional()),
   };
 }

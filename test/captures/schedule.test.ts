@@ -1,8 +1,8 @@
-import { inPlainWords } from '@train-times/server/feeds/schedule/words';
+import { describePlanningCodes } from '@train-times/server/feeds/schedule/descriptions';
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
-import { extractOf, openImporter } from '../support/schedule-importer.ts';
+import { buildExtract, openImporter } from '../support/schedule-importer.ts';
 import { stoppedClock } from '../support/server.ts';
 import { capturePath } from './folder.ts';
 
@@ -24,7 +24,7 @@ test("reads every one of Southern's schedules, showing progress", async () => {
     { msg: 'Importing schedules', schedules: 20_000 },
     { msg: 'Imported schedules', sequence: 2243, schedules: 20_093, unreadable: 0 },
   ]);
-  expect(inPlainWords(await store.codesOn('W67319', '2018-12-08'))).toEqual({
+  expect(describePlanningCodes(await store.findCodes('W67319', '2018-12-08'))).toEqual({
     category: 'Stopping train',
     powerType: 'Electric unit',
     timingLoad: null,
@@ -41,28 +41,28 @@ test('resolves every train on a bank holiday as a plain reading of the file does
   const monday = '2018-08-27';
   const covers = (s) =>
     s.schedule_start_date <= monday && monday <= s.schedule_end_date && s.schedule_days_runs[0] === '1';
-  const winners = new Set();
-  for (const [uid, rivals] of Map.groupBy(schedules.filter(covers), (s) => s.CIF_train_uid)) {
-    const [winner] = [...'CNOP'].flatMap((letter) => rivals.filter((s) => s.CIF_stp_indicator === letter));
-    winners.add(winner.CIF_stp_indicator);
-    const { CIF_train_category, CIF_speed, CIF_train_class } = winner.schedule_segment;
-    const { category = '', speed = null, seating = null } = (await store.codesOn(uid, monday)) ?? {};
+  const indicatorsSeen = new Set();
+  for (const [uid, candidates] of Map.groupBy(schedules.filter(covers), (s) => s.CIF_train_uid)) {
+    const [effective] = [...'CNOP'].flatMap((letter) => candidates.filter((s) => s.CIF_stp_indicator === letter));
+    indicatorsSeen.add(effective.CIF_stp_indicator);
+    const { CIF_train_category, CIF_speed, CIF_train_class } = effective.schedule_segment;
+    const { category = '', speed = null, seating = null } = (await store.findCodes(uid, monday)) ?? {};
     expect([uid, category, speed, seating]).toEqual([uid, CIF_train_category, CIF_speed, CIF_train_class]);
   }
-  expect(winners).toEqual(new Set('CNOP'));
+  expect(indicatorsSeen).toEqual(new Set('CNOP'));
 });
 
 test('applies real delete records', async () => {
   const { deliver, store, logged } = await openImporter(stoppedClock('2018-06-10T06:00Z'));
   const dates = { schedule_start_date: '2018-06-10', schedule_days_runs: '0000001' };
-  const doomed = { ...schedules[0], CIF_train_uid: 'X64162', CIF_stp_indicator: 'N', ...dates };
-  await deliver('full', extractOf('full', 1, [JSON.stringify({ JsonScheduleV1: doomed })]));
-  expect(await store.codesOn('X64162', '2018-06-10')).not.toBeNull();
+  const scheduleToDelete = { ...schedules[0], CIF_train_uid: 'X64162', CIF_stp_indicator: 'N', ...dates };
+  await deliver('full', buildExtract('full', 1, [JSON.stringify({ JsonScheduleV1: scheduleToDelete })]));
+  expect(await store.findCodes('X64162', '2018-06-10')).not.toBeNull();
 
   await deliver(
     'update',
-    extractOf('update', 2, [readFileSync(capturePath('schedule/json/2018-update-deletes.ndjson'), 'utf8')]),
+    buildExtract('update', 2, [readFileSync(capturePath('schedule/json/2018-update-deletes.ndjson'), 'utf8')]),
   );
-  expect(await store.codesOn('X64162', '2018-06-10')).toBeNull();
+  expect(await store.findCodes('X64162', '2018-06-10')).toBeNull();
   expect(logged.at(-1)).toMatchObject({ schedules: 1, unreadable: 0 });
 });

@@ -20,6 +20,7 @@ test('acceptance 10: a formation without carriages says that they are missing', 
     .first()
     .click();
   await heading(page, 'Formation').waitFor();
+  expect(await page.getByText('Electric unit').count()).toBe(1);
   expect(await page.getByText('Operator does not supply carriage data').count()).toBe(1);
 });
 

@@ -41,7 +41,7 @@ async function startKafka() {
       PUSH_PORT_SECRET: 'the-secret',
       PUSH_PORT_GROUP: 'group',
       PUSH_PORT_TOPIC: 'darwin',
-      TIMETABLE_FOLDER: folder,
+      TIMETABLE_DIRECTORY: folder,
     };
     const server = await startServer({ clock, env });
     let closing;

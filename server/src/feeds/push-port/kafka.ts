@@ -28,10 +28,9 @@ function toBatch(records: readonly KafkaRecord[]): MessageBatch {
   };
 }
 
-/** Reads the topic from the group's last commit, or from the oldest message kept. Any failure ends it. */
-export async function* consumeKafka(settings: KafkaSettings, signal: AbortSignal): AsyncGenerator<MessageBatch> {
+function createConsumer(settings: KafkaSettings) {
   const { protocol, host } = new URL(settings.url);
-  const consumer = new Consumer({
+  return new Consumer({
     clientId: 'train-times',
     groupId: settings.group,
     bootstrapBrokers: [host],
@@ -46,6 +45,22 @@ export async function* consumeKafka(settings: KafkaSettings, signal: AbortSignal
     maxWaitTime: 1000,
     highWaterMark: MAX_BATCH,
   });
+}
+
+/** Reads topic metadata only. Joining the consumer group would take partitions from the ingesting server. */
+export async function fetchPartitionCount(settings: KafkaSettings): Promise<number> {
+  const consumer = createConsumer(settings);
+  try {
+    const { topics } = await consumer.metadata({ topics: [settings.topic], autocreateTopics: false });
+    return topics.get(settings.topic)!.partitionsCount;
+  } finally {
+    await consumer.close(true);
+  }
+}
+
+/** Reads the topic from the group's last commit, or from the oldest message kept. Any failure ends it. */
+export async function* consumeKafka(settings: KafkaSettings, signal: AbortSignal): AsyncGenerator<MessageBatch> {
+  const consumer = createConsumer(settings);
   try {
     const stream = await consumer.consume({ topics: [settings.topic], mode: 'committed', fallbackMode: 'earliest' });
     consumer.on('error', (error) => stream.destroy(error));

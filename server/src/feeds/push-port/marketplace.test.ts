@@ -15,7 +15,12 @@ const textOf = async (pieces) => (await Array.fromAsync(pieces)).join('');
 
 test('the Push Port is off without its key, and with it names the setting that is missing', () => {
   const read = (env) => readSettings({ DATABASE_URL: 'postgres://localhost/none', ...env }).pushPort;
-  const env = { PUSH_PORT_SECRET: 's', PUSH_PORT_GROUP: 'g', TIMETABLE_FOLDER: 'f', PUSH_PORT_URL: '127.0.0.1:9092' };
+  const env = {
+    PUSH_PORT_SECRET: 's',
+    PUSH_PORT_GROUP: 'g',
+    TIMETABLE_DIRECTORY: 'f',
+    PUSH_PORT_URL: '127.0.0.1:9092',
+  };
   expect(read(env)).toBeNull();
   expect(read({ ...env, PUSH_PORT_KEY: 'k' })).toMatchObject({ url: 'kafkas://127.0.0.1:9092' });
   expect(() => read({ ...env, PUSH_PORT_KEY: 'k', PUSH_PORT_GROUP: '' })).toThrow('PUSH_PORT_GROUP must be set');
@@ -34,7 +39,7 @@ test('the daily files are the newest in the layouts that can be read, and one cu
   ]) {
     await writeFile(join(folder, `202701${name}.xml.gz`), gzipSync('£'.repeat(50_000)));
   }
-  const files = await marketplacePushPort({ timetableFolder: folder }, null, Date).dailyFiles();
+  const files = await marketplacePushPort({ timetableDirectory: folder }, null, Date).dailyFiles();
   expect(files.map(({ name }) => name)).toEqual(['20270107020500_ref_v4.xml.gz', '20270107020500_v8.xml.gz']);
   expect(await textOf(files[1].read())).toBe('£'.repeat(50_000));
   await writeFile(join(folder, files[1].name), gzipSync('<PportTimetable/>').subarray(0, 20));

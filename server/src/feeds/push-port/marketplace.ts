@@ -6,14 +6,14 @@ import { consumeKafka, type KafkaSettings } from './kafka.ts';
 import { hourlySnapshots } from './snapshots.ts';
 
 export interface PushPortSettings extends KafkaSettings {
-  readonly timetableFolder: string;
+  readonly timetableDirectory: string;
 }
 
 /** The Push Port as the Rail Data Marketplace delivers it. */
 export function marketplacePushPort(settings: PushPortSettings, snapshots: Feed | null, clock: Clock): PushPortFeed {
   return {
     messages: (signal) => consumeKafka(settings, signal),
-    dailyFiles: () => newestDailyFiles(settings.timetableFolder),
+    dailyFiles: () => newestDailyFiles(settings.timetableDirectory),
     snapshot: snapshots ? hourlySnapshots(snapshots, clock) : () => Promise.resolve(null),
   };
 }

@@ -26,15 +26,20 @@ async function download(address: string, signal: AbortSignal): Promise<Readable>
   return Readable.fromWeb(response.body);
 }
 
+/** Returns the download URL of the snapshot for the UTC hour that contains `time`. */
+export function requestSnapshotUrl(feed: Feed, time: Instant): Promise<string> {
+  const body = JSON.stringify({ date: toIso(time).slice(0, 10), hour: toIso(time).slice(11, 13) });
+  const headers = { 'x-apikey': feed.key, 'content-type': 'application/json' };
+  return feed.request({ headers, body }, addressIn);
+}
+
 /** Darwin takes a snapshot each hour. This gives the present hour's until it has been read to the end, and then waits. */
 export function hourlySnapshots(feed: Feed, clock: Clock): PushPortFeed['snapshot'] {
   let askedAt: Instant = 0;
   let hourRead: Instant = 0;
 
   async function* read(hour: Instant, signal: AbortSignal) {
-    const body = JSON.stringify({ date: toIso(hour).slice(0, 10), hour: toIso(hour).slice(11, 13) });
-    const headers = { 'x-apikey': feed.key, 'content-type': 'application/json' };
-    yield* readText(await download(await feed.request({ headers, body }, addressIn), signal));
+    yield* readText(await download(await requestSnapshotUrl(feed, hour), signal));
     hourRead = hour;
   }
 

@@ -8,10 +8,10 @@ import { pause, repeat } from '../../railway/stream/repeat.ts';
 import type { ScheduleFeed } from './extract.ts';
 import { Importer } from './importer.ts';
 import { ScheduleStore } from './store.ts';
-import { inPlainWords } from './words.ts';
+import { describePlanningCodes } from './descriptions.ts';
 
-/** A service's times are worth more than its catering, so they do not wait long for a slow database. */
-const PATIENCE_MS = 500;
+/** After this timeout, a service is returned without its planned formation. */
+const LOOKUP_TIMEOUT_MS = 500;
 
 export interface PlannedFormations {
   readonly find: FindPlannedFormation;
@@ -26,7 +26,7 @@ export function openPlannedFormations(feed: ScheduleFeed, db: Database, clock: C
   const { signal } = stop;
   const importer = new Importer({ feed, store, clock, log, signal });
   const importing = repeat('read the SCHEDULE files', MINUTE_MS, { log, signal }, async () => {
-    await importer.catchUp();
+    await importer.importNewFiles();
     await pause(MINUTE_MS, signal);
   });
 
@@ -37,14 +37,14 @@ export function openPlannedFormations(feed: ScheduleFeed, db: Database, clock: C
     allowStaleOnFetchAbort: true,
     allowStaleOnFetchRejection: true,
     async fetchMethod(_key, _stale, { context }) {
-      const codes = await store.codesOn(context.uid, context.date);
-      return { planned: codes && inPlainWords(codes) };
+      const codes = await store.findCodes(context.uid, context.date);
+      return { planned: codes && describePlanningCodes(codes) };
     },
   });
 
   return {
     async find(uid, date) {
-      const options = { context: { uid, date }, signal: AbortSignal.timeout(PATIENCE_MS) };
+      const options = { context: { uid, date }, signal: AbortSignal.timeout(LOOKUP_TIMEOUT_MS) };
       return (await found.fetch(uid + date, options))?.planned ?? null;
     },
     health: () => importer.health(),

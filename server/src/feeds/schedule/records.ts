@@ -63,19 +63,19 @@ const change = z
   }));
 export type ScheduleChange = z.output<typeof change>;
 
-const heading = z
+const header = z
   .object({
     timestamp: z.uint32(),
     Metadata: z.object({ type: z.enum(['full', 'update']), sequence: z.int32() }),
   })
-  .transform(({ timestamp, Metadata }) => ({ ...Metadata, madeAt: timestamp * SECOND_MS }));
-export type Heading = z.output<typeof heading>;
+  .transform(({ timestamp, Metadata }) => ({ ...Metadata, createdAt: timestamp * SECOND_MS }));
+export type ExtractHeader = z.output<typeof header>;
 
 /** Associations and TIPLOCs read as records that say nothing. */
 const record = z
-  .object({ JsonTimetableV1: heading, JsonScheduleV1: change, EOF: z.literal(true) })
+  .object({ JsonTimetableV1: header, JsonScheduleV1: change, EOF: z.literal(true) })
   .partial()
-  .transform((line) => ({ heading: line.JsonTimetableV1, change: line.JsonScheduleV1, isEnd: line.EOF ?? false }));
+  .transform((line) => ({ header: line.JsonTimetableV1, change: line.JsonScheduleV1, isEnd: line.EOF ?? false }));
 
 /** One line of a SCHEDULE file in its JSON form, or null if it cannot be read. */
 export function readRecord(line: string): z.output<typeof record> | null {

@@ -1,7 +1,7 @@
 import type { Instant } from '@train-times/core/time/instant';
 import { sql, type Kysely } from 'kysely';
 import type { Database } from '../../database/connect.ts';
-import type { Heading, PlanningCodes, ScheduleChange } from './records.ts';
+import type { ExtractHeader, PlanningCodes, ScheduleChange } from './records.ts';
 
 const IMPORT_LOCK = 4_774_002;
 
@@ -19,17 +19,17 @@ type Tables = {
 
 export interface Imported {
   readonly sequence: number;
-  readonly madeAt: Instant;
+  readonly createdAt: Instant;
 }
 
-/** A full file must be newer than what is held, and an update must be the very next. */
-export function follows(heading: Heading, held: Imported | null): boolean {
-  if (!held) return heading.type === 'full';
-  return heading.type === 'full' ? heading.sequence > held.sequence : heading.sequence === held.sequence + 1;
+/** A full extract needs a higher sequence number than `lastImport`; an update needs exactly the next one. */
+export function canImport(header: ExtractHeader, lastImport: Imported | null): boolean {
+  if (!lastImport) return header.type === 'full';
+  return header.type === 'full' ? header.sequence > lastImport.sequence : header.sequence === lastImport.sequence + 1;
 }
 
-async function apply(db: Kysely<Tables>, batch: ScheduleChange[]): Promise<void> {
-  // An update revises a schedule by deleting it and creating it again, so the last word on each is what counts.
+async function applyBatch(db: Kysely<Tables>, batch: ScheduleChange[]): Promise<void> {
+  // An update revises a schedule by deleting it and creating it again, so only the last change per key is applied.
   const latest = new Map(batch.map((change) => [change.uid + change.startsOn + change.precedence, change]));
   const changes = [...latest.values()];
   await sql`
@@ -54,37 +54,39 @@ export class ScheduleStore {
     this.db = db.$extendTables<Tables>();
   }
 
-  async lastImported(db = this.db): Promise<Imported | null> {
+  async getLastImport(db = this.db): Promise<Imported | null> {
     const row = await db
       .selectFrom('schedule_imports')
       .selectAll()
       .orderBy('sequence', 'desc')
       .limit(1)
       .executeTakeFirst();
-    return row ? { sequence: row.sequence, madeAt: row.made_at.getTime() } : null;
+    return row ? { sequence: row.sequence, createdAt: row.made_at.getTime() } : null;
   }
 
   /** Applies all of a file or none. False if another server is importing, or has got there first. */
-  import(heading: Heading, batches: AsyncIterable<ScheduleChange[]>, afterBatch: () => void): Promise<boolean> {
+  import(header: ExtractHeader, batches: AsyncIterable<ScheduleChange[]>, afterBatch: () => void): Promise<boolean> {
     return this.db.transaction().execute(async (db) => {
-      const lock = await sql<{ held: boolean }>`select pg_try_advisory_xact_lock(${IMPORT_LOCK}) as held`.execute(db);
-      if (!lock.rows[0]?.held || !follows(heading, await this.lastImported(db))) return false;
-      if (heading.type === 'full') await db.deleteFrom('planned_schedules').execute();
+      const lock = await sql<{
+        acquired: boolean;
+      }>`select pg_try_advisory_xact_lock(${IMPORT_LOCK}) as acquired`.execute(db);
+      if (!lock.rows[0]?.acquired || !canImport(header, await this.getLastImport(db))) return false;
+      if (header.type === 'full') await db.deleteFrom('planned_schedules').execute();
       for await (const batch of batches) {
-        await apply(db, batch);
+        await applyBatch(db, batch);
         afterBatch();
       }
       await db
         .insertInto('schedule_imports')
-        .values({ sequence: heading.sequence, made_at: new Date(heading.madeAt) })
+        .values({ sequence: header.sequence, made_at: new Date(header.createdAt) })
         .execute();
       return true;
     });
   }
 
   /** The codes of the schedule that holds for a train on the date when it starts. */
-  async codesOn(uid: string, date: string): Promise<PlanningCodes | null> {
-    const winner = await this.db
+  async findCodes(uid: string, date: string): Promise<PlanningCodes | null> {
+    const effective = await this.db
       .selectFrom('planned_schedules')
       .select(['precedence', 'codes'])
       .where('uid', '=', uid)
@@ -94,6 +96,6 @@ export class ScheduleStore {
       .orderBy('precedence')
       .orderBy('starts_on', 'desc')
       .executeTakeFirst();
-    return winner && winner.precedence !== 'C' ? winner.codes : null;
+    return effective && effective.precedence !== 'C' ? effective.codes : null;
   }
 }

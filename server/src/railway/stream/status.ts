@@ -5,7 +5,7 @@ import type { Sequence } from './sequence.ts';
 /** Darwin sends a heartbeat every minute when it has nothing else to say. */
 export const LONGEST_SILENCE_MS = 2 * MINUTE_MS;
 /** A timetable is made at about 02:00 each night. This leaves the next one some hours to be delivered. */
-const TIMETABLE_LIFE_MS = 28 * HOUR_MS;
+export const MAX_TIMETABLE_AGE_MS = 28 * HOUR_MS;
 
 /** How far ingest has got. It is stored with every change, so that all servers judge the stream alike. */
 export interface Status {
@@ -39,7 +39,7 @@ export function hasLostMessages({ sequence }: Status, now: Instant): boolean {
 }
 
 export function hasTheDay({ hasReference, timetableMadeAt }: Status, now: Instant): boolean {
-  return hasReference && timetableMadeAt !== null && now - timetableMadeAt <= TIMETABLE_LIFE_MS;
+  return hasReference && timetableMadeAt !== null && now - timetableMadeAt <= MAX_TIMETABLE_AGE_MS;
 }
 
 /** Why the stream cannot be taken for the whole railway, or null if it can. */

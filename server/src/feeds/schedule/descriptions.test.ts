@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { inPlainWords } from './words.ts';
+import { describePlanningCodes } from './descriptions.ts';
 
 test('puts every code in plain words', () => {
   const codes = { category: 'XZ', power: 'E', timingLoad: '0595', speed: '080', seating: 'S', sleepers: 'B' };
-  expect(inPlainWords({ ...codes, reservations: 'A', catering: 'CH', characteristics: 'GQ' })).toEqual({
+  expect(describePlanningCodes({ ...codes, reservations: 'A', catering: 'CH', characteristics: 'GQ' })).toEqual({
     category: 'Sleeper',
     powerType: 'Electric locomotive',
     timingLoad: '595 tonnes',
@@ -25,14 +25,17 @@ test.each([
   ['DMU', '69', null],
   ['EMU', undefined, null],
 ])('power %s with timing load %s is timed as %s', (power, timingLoad, words) => {
-  expect(inPlainWords({ power, timingLoad }).timingLoad).toBe(words);
+  expect(describePlanningCodes({ power, timingLoad }).timingLoad).toBe(words);
 });
 
 test('promises first class only when the plan says so', () => {
-  expect(inPlainWords({ seating: 'B' }).seatingClasses).toEqual(['First', 'Standard']);
-  expect(inPlainWords({}).seatingClasses).toEqual([]);
+  expect(describePlanningCodes({ seating: 'B' }).seatingClasses).toEqual(['First', 'Standard']);
+  expect(describePlanningCodes({}).seatingClasses).toEqual([]);
 });
 
 test('does not call a bus a diesel locomotive', () => {
-  expect(inPlainWords({ category: 'BR', power: 'D' })).toMatchObject({ category: 'Replacement bus', powerType: null });
+  expect(describePlanningCodes({ category: 'BR', power: 'D' })).toMatchObject({
+    category: 'Replacement bus',
+    powerType: null,
+  });
 });

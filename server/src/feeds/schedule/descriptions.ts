@@ -1,13 +1,13 @@
 import type { PlannedFormation } from '../../railway/stream/formation.ts';
 import type { PlanningCodes } from './records.ts';
 
-/** The lists of codes can grow, and one that we do not know says nothing. */
-function glossary(words: Record<string, string>) {
-  const byCode = new Map(Object.entries(words));
+/** Network Rail can add codes, so an unknown code maps to null. */
+function createLookup(descriptions: Record<string, string>) {
+  const byCode = new Map(Object.entries(descriptions));
   return (code = '') => byCode.get(code) ?? null;
 }
 
-const category = glossary({
+const describeCategory = createLookup({
   OO: 'Stopping train',
   XX: 'Express',
   XZ: 'Sleeper',
@@ -22,7 +22,7 @@ const category = glossary({
   SS: 'Ship',
 });
 
-const power = glossary({
+const describePower = createLookup({
   D: 'Diesel locomotive',
   E: 'Electric locomotive',
   ED: 'Electro-diesel locomotive',
@@ -33,7 +33,7 @@ const power = glossary({
   HST: 'High Speed Train',
 });
 
-const dieselUnit = glossary({
+const describeDieselUnit = createLookup({
   A: 'Class 141 to 144',
   E: 'Class 158, 168, 170, 172 or 175',
   N: 'Class 165',
@@ -46,9 +46,9 @@ const dieselUnit = glossary({
   D3: 'Vacuum-braked unit',
 });
 
-const reservations = glossary({ A: 'Required', R: 'Advised', S: 'Available', E: 'Required for bicycles' });
+const describeReservations = createLookup({ A: 'Required', R: 'Advised', S: 'Available', E: 'Required for bicycles' });
 
-const catering = glossary({
+const describeCatering = createLookup({
   C: 'Buffet',
   T: 'Trolley',
   H: 'Hot food',
@@ -57,7 +57,7 @@ const catering = glossary({
   M: 'Meal included in first class',
 });
 
-const characteristic = glossary({
+const describeCharacteristic = createLookup({
   Q: 'Runs when required',
   Y: 'Serves yards when required',
   D: 'Driver only',
@@ -77,32 +77,35 @@ const UNIT_CLASS = /^([1-4]\d\d|50[78]|7\d\d|8[01]\d)$/;
 const HAULED = ['D', 'E', 'ED'];
 const NOT_TRAINS = ['BR', 'BS', 'SS'];
 
-function timingLoad({ power = '', timingLoad: load = '' }: PlanningCodes): string | null {
+function describeTimingLoad({ power = '', timingLoad: load = '' }: PlanningCodes): string | null {
   // Behind a locomotive, 350 is a weight and not the class of that name.
   if (HAULED.includes(power)) return Number(load) > 0 ? `${Number(load)} tonnes` : null;
   if (UNIT_CLASS.test(load)) return `Class ${load}`;
-  return power === 'DMU' ? dieselUnit(load) : null;
+  return power === 'DMU' ? describeDieselUnit(load) : null;
 }
 
 /** A blank formally means both classes, but may only mean that nobody filled it in. */
-function classesOf(code = ''): string[] {
+function describeClasses(code = ''): string[] {
   return [...(/^[BF]$/.test(code) ? ['First'] : []), ...(/^[BS]$/.test(code) ? ['Standard'] : [])];
 }
 
-const eachOf = (wordsFor: (code: string) => string | null, letters = '') =>
-  letters.split('').flatMap((letter) => wordsFor(letter) ?? []);
+const describeEachLetter = (describe: (code: string) => string | null, letters = '') =>
+  letters.split('').flatMap((letter) => describe(letter) ?? []);
 
-export function inPlainWords(planned: PlanningCodes): PlannedFormation {
+export function describePlanningCodes(planned: PlanningCodes): PlannedFormation {
   // Buses and ships are filed as diesel locomotives.
   const codes = NOT_TRAINS.includes(planned.category ?? '') ? { reservations: planned.reservations } : planned;
   return {
-    category: category(planned.category),
-    powerType: power(codes.power),
-    timingLoad: timingLoad(codes),
+    category: describeCategory(planned.category),
+    powerType: describePower(codes.power),
+    timingLoad: describeTimingLoad(codes),
     maxSpeedMph: Number(codes.speed) || null,
-    seatingClasses: [...classesOf(codes.seating), ...classesOf(codes.sleepers).map((name) => `${name} sleeper`)],
-    reservations: reservations(codes.reservations),
-    catering: eachOf(catering, codes.catering).join(', ') || null,
-    operatingChars: eachOf(characteristic, codes.characteristics),
+    seatingClasses: [
+      ...describeClasses(codes.seating),
+      ...describeClasses(codes.sleepers).map((name) => `${name} sleeper`),
+    ],
+    reservations: describeReservations(codes.reservations),
+    catering: describeEachLetter(describeCatering, codes.catering).join(', ') || null,
+    operatingChars: describeEachLetter(describeCharacteristic, codes.characteristics),
   };
 }
