@@ -1,5 +1,7 @@
 import { createContext, use } from 'react';
 import type { Services } from '../platform/services';
+import { EntitlementStore } from '../pro/entitlement-store';
+import { loadInstallId } from '../pro/install-id';
 import { Api } from './api';
 import { Preferences } from './preferences';
 import { Stations } from './stations';
@@ -11,15 +13,17 @@ export function createAppModel(services: Services) {
   const stations = new Stations(api, services.storage);
   const preferences = new Preferences(services.storage);
   const whereabouts = new Whereabouts(services.location, stations);
-  return { services, api, clock: api.clock, stations, preferences, whereabouts };
+  const installId = loadInstallId(services.storage, services.createUuid);
+  const entitlement = new EntitlementStore(api, services.storage, installId);
+  return { services, api, clock: api.clock, stations, preferences, whereabouts, installId, entitlement };
 }
 
 export type AppModel = ReturnType<typeof createAppModel>;
 
 /** Starts what runs whenever the app is in the foreground, and returns the way to stop it. */
-export function wakeAppModel({ preferences, stations, whereabouts }: AppModel): () => void {
+export function wakeAppModel({ preferences, stations, whereabouts, entitlement }: AppModel): () => void {
   if (preferences.isUnsaved) preferences.save();
-  const stops = [whereabouts.watch(), stations.watch()];
+  const stops = [whereabouts.watch(), stations.watch(), entitlement.watch()];
   return () => stops.forEach((stop) => stop());
 }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { deviceAttitude } from './attitude/device-attitude';
 import { deviceCamera } from './camera/device-camera';
 import { deviceLocation } from './location/device-location';
@@ -11,6 +12,7 @@ export function deviceServices(apiUrl: string | undefined): Services {
     apiUrl: apiUrl.trim().replace(/\/+$/, ''),
     fetch: (url, init) => fetch(url, init),
     clock: Date,
+    createUuid: randomUUID,
     storage: deviceStorage,
     location: deviceLocation,
     attitude: deviceAttitude,

@@ -9,6 +9,7 @@ export interface Services {
   readonly apiUrl: string;
   readonly fetch: (url: string, init: RequestInit) => Promise<Response>;
   readonly clock: Clock;
+  readonly createUuid: () => string;
   readonly storage: TextStorage;
   readonly location: LocationService;
   readonly attitude: AttitudeService;

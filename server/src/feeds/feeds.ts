@@ -14,6 +14,11 @@ export function openFeeds(settings: Settings['feeds'], clock: Clock, log: Logger
   return Object.fromEntries(FEED_NAMES.map((name) => [name, open(name)])) as Feeds;
 }
 
+export function logDisabledFeeds(health: Record<string, FeedHealth>, log: Logger): void {
+  const names = Object.keys(health).filter((name) => health[name]!.state === 'off');
+  if (names.length > 0) log.info(`These feeds have no key and are off: ${names.join(', ')}`);
+}
+
 export function healthOf(feeds: Feeds): Record<string, FeedHealth> {
   return Object.fromEntries(FEED_NAMES.map((name) => [name, feeds[name]?.health() ?? FEED_OFF]));
 }

@@ -6,11 +6,13 @@ import { FeedUnavailable } from '../feeds/feed-unavailable.ts';
 
 const STATUS_BY_CODE = {
   malformed: 400,
+  unauthenticated: 401,
   not_found: 404,
   unknown_station: 404,
   unknown_service: 404,
   unknown_incident: 404,
   too_large: 413,
+  purchase_refused: 422,
   too_fast: 429,
   internal: 500,
   unavailable: 503,

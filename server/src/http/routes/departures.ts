@@ -5,7 +5,7 @@ import { SECOND_MS } from '@train-times/core/time/instant';
 import * as z from 'zod';
 import { arrivalsOf, boardOf } from '../../railway/board.ts';
 import { departuresOf } from '../../underground/board.ts';
-import { readBoard } from '../../underground/underground.ts';
+import { addNotices, readBoard } from '../../underground/underground.ts';
 import type { Api } from '../api.ts';
 import { ApiError } from '../errors.ts';
 import { optionalStationId, requireStation, stationId } from '../inputs.ts';
@@ -21,7 +21,7 @@ const schema = {
   response: { 200: departuresAnswer, default: errorAnswer },
 };
 
-export function departuresRoute(api: Api, { answers, stations, rail, underground }: RouteParts): void {
+export function departuresRoute(api: Api, { answers, stations, rail, underground, stationNotices }: RouteParts): void {
   api.get('/departures', { schema }, ({ query }, reply) => {
     const station = requireStation(stations, query.station);
     const toIds = query.to ? stopsMeant(stations, station, requireStation(stations, query.to)) : null;
@@ -30,8 +30,12 @@ export function departuresRoute(api: Api, { answers, stations, rail, underground
       if (query.board !== 'departures') throw new ApiError('malformed', 'An Underground station has only one board.');
       return answers.send(reply, {
         key,
-        read: () => readBoard(underground, station.id, toIds),
-        present: (board, now) => ({ departures: departuresOf(board, now), messages: [], boards: ['departures'] }),
+        read: async () => addNotices(await readBoard(underground, station.id, toIds), stationNotices, station.id),
+        present: (board, now) => ({
+          departures: departuresOf(board, now),
+          messages: board.messages,
+          boards: ['departures'],
+        }),
         reuseMs: 5 * SECOND_MS,
       });
     }
