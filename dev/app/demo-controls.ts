@@ -1,5 +1,6 @@
 import { StoredValue } from '@train-times/app/src/model/stored-value';
 import type { TextStorage } from '@train-times/app/src/platform/storage/types';
+import { storeName } from '@train-times/core/api/entitlement';
 import { makeAutoObservable } from 'mobx';
 import * as z from 'zod';
 
@@ -12,6 +13,10 @@ const schema = z.object({
   /** How far above the horizon the camera points. */
   pitchDeg: z.number().default(2),
   isOffline: z.boolean().default(false),
+  store: storeName.default('apple'),
+  /** Every browser shares the default, so a private window behaves as a reinstalled app. */
+  storeAccountId: z.string().default('demo'),
+  paymentOutcome: z.enum(['paid', 'pending', 'cancelled', 'forged']).default('paid'),
 });
 
 type Settings = z.infer<typeof schema>;

@@ -4,7 +4,7 @@ import type { TextStorage } from '../platform/storage/types';
 
 /**
  * Returns the random UUID that identifies this installation, creating it on first use. If it cannot be saved, the next
- * launch creates another, and the store's purchases are then linked to that one.
+ * launch creates another, to which Restore links the purchase again.
  */
 export function loadInstallId(storage: TextStorage, createUuid: () => string): string {
   const stored = new StoredValue(storage, { name: 'install-id', version: 1, schema: z.guid() });
