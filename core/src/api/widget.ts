@@ -23,25 +23,30 @@ export type WidgetRow = z.infer<typeof widgetRow>;
 
 export const widgetStatus = z
   .object({
-    subject: z.string().nullable().describe('The operator or line that `text` is about.'),
-    text: z.string(),
+    subject: z.string(),
+    text: z.string().describe('Empty if the subject says it all.'),
     tone,
-    lineId: z.string().nullable(),
+    lineIds: z.array(z.string()).describe('The Underground lines whose colours go with it.'),
   })
   .meta({ id: 'WidgetStatus' });
 export type WidgetStatus = z.infer<typeof widgetStatus>;
 
-export const widgetSection = z.object({
-  title: z.string(),
-  summary: widgetStatus,
-  statuses: z.array(widgetStatus).describe('The worst few, worst first.'),
-});
+export const widgetSummary = z.object({ text: z.string(), tone }).meta({ id: 'WidgetSummary' });
+export type WidgetSummary = z.infer<typeof widgetSummary>;
+
+export const widgetSection = z
+  .object({
+    title: z.string(),
+    summary: widgetSummary,
+    statuses: z.array(widgetStatus).describe('The few that matter most to the station.'),
+  })
+  .meta({ id: 'WidgetSection' });
 export type WidgetSection = z.infer<typeof widgetSection>;
 
 export const widgetBoard = feedAnswer.extend({
   stationId: z.string(),
   rows: z.array(widgetRow),
-  disruption: widgetStatus.describe('How many current incidents affect the station.'),
+  disruption: widgetSummary.describe('The count of current incidents that affect the station.'),
   sections: z.array(widgetSection).describe('Rail incidents, rail service status and Underground line status.'),
 });
 export type WidgetBoard = z.infer<typeof widgetBoard>;

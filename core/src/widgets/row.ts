@@ -35,21 +35,26 @@ function getRowStatus(departure: RowSource): ReturnType<typeof getExpectedStatus
   return { tone: 'muted', words: lineName, spokenWords: `${lineName} line` };
 }
 
+function describeService({ scheduled, vehicle, underground }: RowSource, destination: string): string {
+  if (underground?.isArrivalOnly) return `Train arriving at ${scheduled}`;
+  return vehicle === 'train' ? `${scheduled} to ${destination}` : `${scheduled} ${vehicle} to ${destination}`;
+}
+
 /**
  * Formats a departure so that native code can draw it without railway logic.
  * `listedAt` is when the train was last known not to have left.
  */
 export function createWidgetRow(departure: RowSource, listedAt: Instant): WidgetRow {
-  const { serviceId, scheduled, destinationName, vehicle, isCancelled, formerPlatform } = departure;
+  const { serviceId, scheduled, vehicle, isCancelled, formerPlatform } = departure;
   const { tone, words, spokenWords } = getRowStatus(departure);
   const platform = isCancelled ? null : departure.platform;
-  const subject = vehicle === 'train' ? scheduled : `${scheduled} ${vehicle}`;
-  const labelParts = [`${subject} to ${destinationName}`, spokenWords];
+  const destination = departure.underground?.towards ?? departure.destinationName;
+  const labelParts = [describeService(departure, destination), spokenWords];
   if (platform !== null) labelParts.push(describePlatform(departure));
   return {
     serviceId,
     time: scheduled,
-    destination: VEHICLE_PREFIXES[vehicle] + destinationName,
+    destination: VEHICLE_PREFIXES[vehicle] + destination,
     status: words,
     tone,
     platform,

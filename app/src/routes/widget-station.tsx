@@ -1,0 +1,1 @@
+export { WidgetStationScreen as default } from '../widgets/settings/WidgetStationScreen';
