@@ -24,6 +24,7 @@ type Settings = z.infer<typeof schema>;
 /** What the dev panel sets and the stand-ins obey. */
 export class DemoControls {
   readonly settings: Settings;
+  isPanelOpen = false;
   private readonly stored: StoredValue<Settings>;
 
   constructor(storage: TextStorage) {
@@ -34,6 +35,10 @@ export class DemoControls {
 
   set(change: Partial<Settings>): void {
     this.stored.write(Object.assign(this.settings, change));
+  }
+
+  setPanelOpen(isOpen: boolean): void {
+    this.isPanelOpen = isOpen;
   }
 
   turn(degrees: number): void {

@@ -64,23 +64,21 @@ export class EntitlementStore {
   /** Never rejects: after any failure the cached entitlement still applies. */
   async refresh(): Promise<void> {
     const countAtRequest = this.acceptedReceiptCount;
-    const answer = await this.request('/entitlement', { headers: this.headers }).catch(() => null);
+    const answer = await this.api
+      .requestValid('/entitlement', entitlement, { headers: this.headers })
+      .catch(() => null);
     if (answer && countAtRequest === this.acceptedReceiptCount) this.save(answer);
   }
 
   /** Has the server verify and record `receipt`. Rejects with an `ApiFailure`, of status 422 for a refusal. */
   async submitReceipt(endpoint: ReceiptEndpoint, receipt: Receipt): Promise<void> {
-    const answer = await this.request(`/entitlement/${endpoint}`, {
+    const answer = await this.api.requestValid(`/entitlement/${endpoint}`, entitlement, {
       method: 'POST',
       headers: { ...this.headers, 'content-type': 'application/json' },
       body: JSON.stringify(receipt),
     });
     this.acceptedReceiptCount += 1;
     this.save(answer);
-  }
-
-  private async request(path: string, init: RequestInit): Promise<Entitlement> {
-    return entitlement.parse(await this.api.request(path, init));
   }
 
   private isRefreshDue(): boolean {

@@ -5,21 +5,20 @@ import { Touchable } from '@train-times/app/src/ui/Touchable';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { observer } from 'mobx-react-lite';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import type { DemoControls } from '../demo-controls';
+import type { PanelProps } from './StoreControls';
 
 const DemoPanel = lazy(() => import('./DemoPanel'));
 
-interface Props {
-  controls: DemoControls;
+interface Props extends PanelProps {
   children: ReactNode;
 }
 
 /** Labels everything under it as demo data. The label opens the dev panel. */
-export const DemoFrame = observer(function DemoFrame({ controls, children }: Props) {
-  const [isOpen, setIsOpen] = useState(false);
+export const DemoFrame = observer(function DemoFrame({ controls, purchases, children }: Props) {
+  const isOpen = controls.isPanelOpen;
   const { place, isOffline } = controls.settings;
   const summary = ['Demo data', place?.name, isOffline && 'offline'].filter(Boolean).join(' · ');
   return (
@@ -28,7 +27,7 @@ export const DemoFrame = observer(function DemoFrame({ controls, children }: Pro
         <Touchable
           label={summary}
           aria-expanded={isOpen}
-          onPress={() => setIsOpen(!isOpen)}
+          onPress={() => controls.setPanelOpen(!isOpen)}
           hitSlop={space.s}
           style={styles.strip}
         >
@@ -37,7 +36,7 @@ export const DemoFrame = observer(function DemoFrame({ controls, children }: Pro
           </Text>
           <Icon glyph={isOpen ? ChevronUp : ChevronDown} colour="muted" size={14} />
         </Touchable>
-        <Suspense>{isOpen && <DemoPanel controls={controls} />}</Suspense>
+        <Suspense>{isOpen && <DemoPanel controls={controls} purchases={purchases} />}</Suspense>
       </SafeAreaView>
       <View style={styles.app}>{children}</View>
     </SafeAreaProvider>

@@ -7,12 +7,12 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import type { DemoControls } from '../demo-controls';
 import { PlacePicker } from './PlacePicker';
+import { StoreControls, type PanelProps } from './StoreControls';
 
 const TURN_DEG = 15;
 
-export default observer(function DemoPanel({ controls }: { controls: DemoControls }) {
+export default observer(function DemoPanel({ controls, purchases }: PanelProps) {
   const { ground, hairline } = usePalette();
   const { headingDeg, isOffline } = controls.settings;
   return (
@@ -31,6 +31,7 @@ export default observer(function DemoPanel({ controls }: { controls: DemoControl
           onPress={() => controls.set({ isOffline: !isOffline })}
         />
       </View>
+      <StoreControls controls={controls} purchases={purchases} />
     </View>
   );
 });

@@ -16,17 +16,17 @@ const toStorePurchase = (receipt: Receipt): StorePurchase => ({ receipt, finish:
 
 /** Buys from the demo server's sandbox store. The dev panel decides the outcome in place of a payment sheet. */
 export class SandboxPurchases implements PurchasesService {
-  private readonly settings: DemoControls['settings'];
+  private readonly controls: DemoControls;
   private readonly connection: Connection;
   private readonly listeners = new Set<(purchase: StorePurchase) => void>();
 
   constructor(controls: DemoControls, connection: Connection) {
-    this.settings = controls.settings;
+    this.controls = controls;
     this.connection = connection;
   }
 
   get store(): StoreName {
-    return this.settings.store;
+    return this.controls.settings.store;
   }
 
   getProducts(productIds: readonly string[]): Promise<StoreProduct[]> {
@@ -35,7 +35,7 @@ export class SandboxPurchases implements PurchasesService {
 
   async requestPurchase(productId: string): Promise<PurchaseResult> {
     if ((await this.getPurchases()).length > 0) return 'alreadyOwned';
-    switch (this.settings.paymentOutcome) {
+    switch (this.controls.settings.paymentOutcome) {
       case 'paid':
         return toStorePurchase(await this.request<Receipt>('', { productId }));
       case 'pending':
@@ -61,6 +61,12 @@ export class SandboxPurchases implements PurchasesService {
     return () => this.listeners.delete(onPurchase);
   }
 
+  /** The dev panel takes the place of the store's subscription settings. */
+  openSubscriptionSettings(): Promise<void> {
+    this.controls.setPanelOpen(true);
+    return Promise.resolve();
+  }
+
   /** Changes the account's subscription in the store, then reports the transaction to the app as StoreKit does. */
   async setSubscriptionState(state: SubscriptionState): Promise<void> {
     const previousPurchases = await this.getPurchases();
@@ -71,7 +77,7 @@ export class SandboxPurchases implements PurchasesService {
 
   private async request<Answer>(path: string, body?: object): Promise<Answer> {
     const { apiUrl, fetch } = this.connection;
-    const url = `${apiUrl}${STOREFRONT_PATH}/${this.store}/${this.settings.storeAccountId}${path}`;
+    const url = `${apiUrl}${STOREFRONT_PATH}/${this.store}/${this.controls.settings.storeAccountId}${path}`;
     const headers = { 'content-type': 'application/json' };
     const response = await fetch(url, body ? { method: 'POST', headers, body: JSON.stringify(body) } : {});
     if (!response.ok) throw new Error(`The sandbox store answered HTTP ${response.status}`);

@@ -2,7 +2,9 @@ import { AppModelProvider } from '@train-times/app/src/model/AppModelProvider';
 import { act, renderRouter } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
 import { memoryStorage } from '../../support/memory-storage';
+import { FREE_ENTITLEMENT, PLANS_ANSWER, PRO_ENTITLEMENT } from '../../support/pro-answers';
 import { fixedAttitude, fixedCamera } from './ar-devices';
+import { createFakePurchases } from './fake-purchases';
 
 export const NOW = Date.parse('2027-01-12T10:05:00Z');
 export const BESIDE_EAST_CROYDON = { lat: 51.3747, lon: -0.0921 };
@@ -49,26 +51,34 @@ function fixedLocation(place, hasBeenAsked) {
   };
 }
 
-/** Starts the real app on stand-in services, at `NOW`. `preferences: null` is a fresh install. */
+/**
+ * Starts the real app on stand-in services, at `NOW`. `preferences: null` is a fresh install, and `isPro: false` is a
+ * free user.
+ */
 export async function launch({
   path = '/',
   place = BESIDE_EAST_CROYDON,
   preferences = {},
+  isPro = true,
   stored = {},
   answers = {},
   ...overrides
 } = {}) {
   const accepted = preferences && { preferences: { safetyAcceptedAt: '2027-01-01T09:00:00.000Z', ...preferences } };
-  const server = fixedServer(answers);
+  const entitlement = isPro ? PRO_ENTITLEMENT : FREE_ENTITLEMENT;
+  const server = fixedServer({ '/plans': PLANS_ANSWER, '/entitlement': entitlement, ...answers });
   const services = {
     apiUrl: 'http://server.test',
     fetch: server.fetch,
     clock: { now: () => Date.now() },
     createUuid: randomUUID,
-    storage: memoryStorage({ ...accepted, ...stored }),
+    storage: memoryStorage({ ...accepted, ...(isPro && { entitlement }), ...stored }),
     location: fixedLocation(place, preferences !== null),
     attitude: fixedAttitude(0),
     camera: fixedCamera(),
+    purchases: createFakePurchases(),
+    notifications: null,
+    lockScreen: null,
     ...overrides,
   };
   jest.useFakeTimers({ now: NOW });

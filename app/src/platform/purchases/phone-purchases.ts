@@ -90,7 +90,7 @@ export class PhonePurchases implements PurchasesService {
     else await Linking.openURL(PLAY_SUBSCRIPTIONS_URL);
   }
 
-  /** Returns at once if the connection is already open. */
+  /** Called before every use, because Google Play can drop the connection at any time. */
   private async connect(): Promise<void> {
     if (!(await iap.initConnection())) throw new Error('initConnection returned false: billing is unavailable');
   }
