@@ -10,6 +10,8 @@ import { startFeeds, type DemoFeeds } from './feeds/feeds.ts';
 import { createDemoScheduleFeed } from './feeds/network-rail-schedule.ts';
 import { DemoPushPort, NEWS_INTERVAL_MS } from './feeds/push-port/push-port.ts';
 import { loadDemoRailway } from './railway/railway.ts';
+import { startSandboxStore, type SandboxStore } from './store/sandbox-store.ts';
+import { registerStorefront } from './store/storefront.ts';
 
 /** The stand-ins have no quota, so the server need not ration its calls. */
 const DEMO_SETTINGS = { LOG_LEVEL: 'error', RAIL_CALLS_PER_MONTH: '1000000000' };
@@ -32,6 +34,7 @@ export interface Demo {
   readonly url: string;
   readonly feeds: DemoFeeds;
   readonly pushPort: DemoPushPort;
+  readonly store: SandboxStore;
   /** Waits until the stream is complete and level with the clock. Until then the live boards answer. */
   whenStreaming(): Promise<void>;
   close(): Promise<void>;
@@ -53,22 +56,26 @@ export async function startDemo({ clock, databaseUrl, port = 0, stream = true, e
   const feeds = await startFeeds(railway, clock);
   const pushPort = new DemoPushPort(railway, clock);
   const schedule = createDemoScheduleFeed(railway.services, clock);
-  const settings = readSettings({ ...DEMO_SETTINGS, ...feeds.env, ...env, DATABASE_URL: databaseUrl });
+  const store = await startSandboxStore({ clock, databaseUrl });
+  const settings = readSettings({ ...DEMO_SETTINGS, ...feeds.env, ...store.env, ...env, DATABASE_URL: databaseUrl });
   const log = pino({ level: settings.logLevel });
   const db = connectDatabase(settings.databaseUrl, log);
   await migrate(db);
   const server = await createServer({ settings, clock, db, log, ...(stream && { pushPort, schedule }) });
+  registerStorefront(server, store);
   const url = await server.listen({ host: settings.host, port });
 
   return {
     url,
     feeds,
     pushPort,
+    store,
     whenStreaming: () => whenStreaming(url),
     async close() {
       // The feeds go first, so that no request is left waiting on one that hangs.
       await feeds.close();
       await server.close();
+      await store.close();
       await db.destroy();
     },
   };

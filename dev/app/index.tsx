@@ -9,10 +9,12 @@ import { demoCamera } from './camera/demo-camera';
 import { DemoControls } from './demo-controls';
 import { demoLocation } from './demo-location';
 import { DemoFrame } from './panel/DemoFrame';
+import { SandboxPurchases } from './purchases/sandbox-purchases';
 
 // Browser journeys share one bundle, and each leaves its own server's address in storage.
 const device = deviceServices(deviceStorage.read('api-url') ?? process.env.EXPO_PUBLIC_API_URL);
 const controls = new DemoControls(device.storage);
+const purchases = new SandboxPurchases(controls, device);
 
 const services: Services = {
   ...device,
@@ -21,10 +23,11 @@ const services: Services = {
   location: demoLocation(controls, device.location),
   attitude: demoAttitude(controls, device.attitude),
   camera: demoCamera(controls, device.camera),
+  purchases,
 };
 
 registerRootComponent(() => (
-  <DemoFrame controls={controls}>
+  <DemoFrame controls={controls} purchases={purchases}>
     <Root services={services} />
   </DemoFrame>
 ));

@@ -1,17 +1,10 @@
-import { StationDirectory } from '@train-times/core/stations/station-directory';
 import type { Clock } from '@train-times/core/time/instant';
-import { stationTable } from '@train-times/data/stations';
 import type { Logger } from 'pino';
 import type { Database } from './database/connect.ts';
-import { FEED_OFF, healthOf, logDisabledFeeds, openFeeds } from './feeds/feeds.ts';
-import { createLiveBoards } from './feeds/live-boards/source.ts';
+import { logDisabledFeeds } from './feeds/feeds.ts';
 import type { PushPortFeed } from './feeds/push-port/feed.ts';
-import { marketplacePushPort } from './feeds/push-port/marketplace.ts';
-import { createDirectoryFeed, type ScheduleFeed } from './feeds/schedule/extract.ts';
-import { openPlannedFormations } from './feeds/schedule/planned-formations.ts';
-import { TflArrivals } from './feeds/tfl/arrivals.ts';
-import { TflStationNotices } from './feeds/tfl/station-notices.ts';
-import { TflTransport } from './feeds/tfl/transport.ts';
+import type { ScheduleFeed } from './feeds/schedule/extract.ts';
+import { registerFollows } from './follows/follows.ts';
 import { AnswerCache } from './http/answer-cache.ts';
 import { createApi, type Api } from './http/api.ts';
 import { departuresRoute } from './http/routes/departures.ts';
@@ -22,60 +15,46 @@ import { openApiRoute } from './http/routes/openapi.ts';
 import { positionsRoute } from './http/routes/positions.ts';
 import { serviceRoute } from './http/routes/service.ts';
 import { stationsRoute } from './http/routes/stations.ts';
+import { registerSubscriptionRoutes } from './http/routes/subscriptions.ts';
 import { trainsRoute } from './http/routes/trains.ts';
-import { IncidentSource } from './incidents/source.ts';
-import { Railway } from './railway/stream/railway.ts';
-import { Replica } from './railway/stream/replica.ts';
-import { StreamSource } from './railway/stream/source.ts';
+import { registerWidgetRoute } from './http/routes/widget.ts';
 import type { Settings } from './settings.ts';
+import { openSources } from './sources.ts';
+import { openSubscriptions } from './subscriptions/subscriptions.ts';
 
 export interface ServerParts {
   readonly settings: Settings;
   readonly clock: Clock;
-  /** Already migrated. Whoever opened it closes it. */
+  /** Already migrated. The caller closes it. */
   readonly db: Database;
   readonly log: Logger;
-  /** By default, the one that the settings name. */
+  /** Defaults to the Kafka topic and files in `settings.pushPort`. */
   readonly pushPort?: PushPortFeed;
   /** Defaults to the files in `settings.scheduleDirectory`. */
   readonly schedule?: ScheduleFeed;
 }
 
 /** The whole server, ready to listen. */
-export async function createServer({ settings, clock, db, log, pushPort, schedule }: ServerParts): Promise<Api> {
-  const feeds = openFeeds(settings.feeds, clock, log);
-  const feed = pushPort ?? (settings.pushPort && marketplacePushPort(settings.pushPort, feeds.RAIL_SNAPSHOT, clock));
-  const replica = feed && new Replica({ feed, databaseUrl: settings.databaseUrl, clock, log });
-  const scheduleFeed =
-    schedule ?? (settings.scheduleDirectory ? createDirectoryFeed(settings.scheduleDirectory) : null);
-  const formations = scheduleFeed && openPlannedFormations(scheduleFeed, db, clock, log);
-  const stream = replica && new StreamSource(replica, clock, formations?.find ?? (() => Promise.resolve(null)));
-  const tfl = feeds.TFL && new TflTransport(feeds.TFL, clock);
-  const parts = {
-    answers: new AnswerCache(clock),
-    stations: new StationDirectory(stationTable),
-    rail: new Railway(createLiveBoards(feeds, settings.railCallsPerMonth, clock), stream),
-    underground: new TflArrivals(tfl, clock),
-    stationNotices: new TflStationNotices(tfl, clock),
-  };
-
-  const getFeedHealth = () => ({
-    ...healthOf(feeds),
-    PUSH_PORT: replica?.health() ?? FEED_OFF,
-    SCHEDULE: formations?.health() ?? FEED_OFF,
-  });
-  logDisabledFeeds(getFeedHealth(), log);
+export async function createServer(serverParts: ServerParts): Promise<Api> {
+  const { settings, clock, db, log } = serverParts;
+  const sources = openSources(serverParts);
+  logDisabledFeeds(sources.getFeedHealth(), log);
+  const subscriptions = await openSubscriptions(settings.subscriptions, { db, clock, log });
+  const parts = { ...sources, answers: new AnswerCache(clock) };
 
   const api = await createApi(settings, clock, log);
-  registerMetrics(api, getFeedHealth);
+  registerMetrics(api, sources.getFeedHealth);
   departuresRoute(api, parts);
   serviceRoute(api, parts);
   positionsRoute(api, parts, clock);
   trainsRoute(api, parts);
-  incidentsRoute(api, parts, new IncidentSource(feeds, tfl, parts.stations, clock));
+  incidentsRoute(api, parts, sources.incidents);
+  registerWidgetRoute(api, parts, sources.incidents);
+  registerSubscriptionRoutes(api, subscriptions, settings.subscriptions);
+  await registerFollows(api, settings.follows, { ...parts, db, clock, log });
   stationsRoute(api, parts);
-  healthRoute(api, getFeedHealth);
+  healthRoute(api, sources.getFeedHealth);
   openApiRoute(api);
-  api.addHook('onClose', () => Promise.all([replica?.close(), formations?.close()]));
+  api.addHook('onClose', () => Promise.all([sources.close(), subscriptions.close()]));
   return api;
 }

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import type { PushPortSettings } from './feeds/push-port/marketplace.ts';
+import { readFollowSettings } from './follows/settings.ts';
 import { createIntegerSchema, createSettingReader, httpUrlSchema, type Environment } from './setting-reader.ts';
+import { readSubscriptionSettings } from './subscriptions/settings.ts';
 
 const MARKETPLACE = 'https://api1.raildata.org.uk';
 
@@ -82,5 +84,7 @@ export function readSettings(env: Environment) {
     feeds: feeds as Record<FeedName, FeedSettings | null>,
     pushPort: readPushPort(),
     scheduleDirectory: readSetting('SCHEDULE_DIRECTORY', z.string().optional()),
+    subscriptions: readSubscriptionSettings(readSetting),
+    follows: readFollowSettings(readSetting),
   };
 }

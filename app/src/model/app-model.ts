@@ -1,7 +1,10 @@
 import { createContext, use } from 'react';
+import { Following } from '../follow/following';
 import type { Services } from '../platform/services';
+import { CheckoutStore } from '../pro/checkout-store';
 import { EntitlementStore } from '../pro/entitlement-store';
 import { loadInstallId } from '../pro/install-id';
+import { syncWidgets } from '../widgets/sync-widgets';
 import { Api } from './api';
 import { Preferences } from './preferences';
 import { Stations } from './stations';
@@ -15,16 +18,37 @@ export function createAppModel(services: Services) {
   const whereabouts = new Whereabouts(services.location, stations);
   const installId = loadInstallId(services.storage, services.createUuid);
   const entitlement = new EntitlementStore(api, services.storage, installId);
-  return { services, api, clock: api.clock, stations, preferences, whereabouts, installId, entitlement };
+  const checkout = services.purchases && new CheckoutStore(services.purchases, entitlement, services.storage);
+  const following = new Following(api, services, installId);
+  return {
+    services,
+    api,
+    clock: api.clock,
+    stations,
+    preferences,
+    whereabouts,
+    installId,
+    entitlement,
+    checkout,
+    following,
+  };
 }
 
 export type AppModel = ReturnType<typeof createAppModel>;
 
 /** Starts what runs whenever the app is in the foreground, and returns the way to stop it. */
-export function wakeAppModel({ preferences, stations, whereabouts, entitlement }: AppModel): () => void {
+export function wakeAppModel(model: AppModel): () => void {
+  const { preferences, stations, whereabouts, entitlement, checkout, following } = model;
   if (preferences.isUnsaved) preferences.save();
-  const stops = [whereabouts.watch(), stations.watch(), entitlement.watch()];
-  return () => stops.forEach((stop) => stop());
+  const stops = [
+    whereabouts.watch(),
+    stations.watch(),
+    entitlement.watch(),
+    checkout?.watch(),
+    following.watch(),
+    syncWidgets(model),
+  ];
+  return () => stops.forEach((stop) => stop?.());
 }
 
 export const AppModelContext = createContext<AppModel | null>(null);

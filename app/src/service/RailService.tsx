@@ -1,6 +1,8 @@
 import type { ServiceDetail } from '@train-times/core/api/service';
 import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
+import { FollowButton } from '../follow/FollowButton';
+import { ProOnly } from '../pro/ProOnly';
 import { Button } from '../ui/Button';
 import { dotted } from '../ui/phrases';
 import { SectionHeading } from '../ui/SectionHeading';
@@ -18,7 +20,8 @@ export function RailService({ service }: { service: ServiceDetail }) {
     <>
       <ServiceHeading service={service} facts={dotted(operator, headcode)}>
         <RunningSummary service={service} />
-        {isTrain && isLive && !isCancelled && <Button label="Track" glyph={MapIcon} onPress={track} />}
+        <FollowButton service={service} />
+        {isTrain && isLive && !isCancelled && <Button label="Track" glyph={MapIcon} onPress={track} isQuiet />}
       </ServiceHeading>
       {formedBy && <FormedBy train={formedBy} />}
       <SectionHeading title="Calling points" />
@@ -26,7 +29,9 @@ export function RailService({ service }: { service: ServiceDetail }) {
       {isTrain && (
         <>
           <SectionHeading title="Formation" />
-          <FormationCard formation={service.formation} />
+          <ProOnly feature="formation">
+            <FormationCard formation={service.formation} />
+          </ProOnly>
         </>
       )}
     </>

@@ -11,10 +11,13 @@ const STATUS_BY_CODE = {
   unknown_station: 404,
   unknown_service: 404,
   unknown_incident: 404,
+  unknown_follow: 404,
+  too_many_follows: 409,
   too_large: 413,
   purchase_refused: 422,
   too_fast: 429,
   internal: 500,
+  push_not_configured: 501,
   unavailable: 503,
 };
 

@@ -1,12 +1,4 @@
-import { File, Paths } from 'expo-file-system';
-import type { TextStorage } from './types';
+import { Paths } from 'expo-file-system';
+import { createFileStorage } from './file-storage';
 
-const fileOf = (name: string) => new File(Paths.document, `${name}.json`);
-
-export const deviceStorage: TextStorage = {
-  read(name) {
-    const file = fileOf(name);
-    return file.exists ? file.textSync() : null;
-  },
-  write: (name, text) => fileOf(name).write(text),
-};
+export const deviceStorage = createFileStorage(Paths.document);
