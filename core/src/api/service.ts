@@ -15,6 +15,7 @@ export const callingPoint = z
     lateMinutes: z.number().nullable(),
     isPass: z.boolean(),
     isCancelled: z.boolean(),
+    isPickUpOnly: z.boolean().optional().describe('Passengers may not alight here. Only the Push Port says so.'),
     isCallUncertain: z
       .boolean()
       .optional()

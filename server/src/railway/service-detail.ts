@@ -46,6 +46,7 @@ function callingPointsOf(points: readonly TimingPoint[], boardIndex: number, sta
       ...timesOf(timing, isCancelled, index < lastReportedIndex),
       isPass: point.kind !== 'call',
       isCancelled,
+      ...(point.kind === 'call' && point.arrival?.booked === null && { isPickUpOnly: true }),
       platform: point.platform,
     };
   });
