@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { PinnedFollows } from '../follow/PinnedFollows';
 import { useAppModel } from '../model/app-model';
 import { useWatch } from '../model/use-watch';
 import { Screen } from '../ui/Screen';
@@ -15,6 +16,7 @@ export const DeparturesScreen = observer(function DeparturesScreen() {
   const { station } = board;
   return (
     <Screen>
+      <PinnedFollows />
       {!station && <NoStation board={board} />}
       {station?.type === 'rail' && <RailBoard board={board} station={station} />}
       {station?.type === 'underground' && <UndergroundBoard key={station.id} board={board} station={station} />}

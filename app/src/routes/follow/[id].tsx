@@ -1,0 +1,1 @@
+export { ChooseStopScreen as default } from '../../follow/ChooseStopScreen';
