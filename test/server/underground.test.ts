@@ -13,10 +13,11 @@ test('callers share one call, which carries the key and lasts for under half a m
   expect((await board(OXC)).departures).toMatchObject([{ minutesAway: 2, serviceId: `${OXC}-victoria-201-BXN` }]);
   expect(feed.requests.map(({ url }) => url.pathname + url.search)).toEqual([
     `/StopPoint/${OXC}/Arrivals?app_key=${TFL_KEY}`,
+    `/StopPoint/Mode/tube/Disruption?app_key=${TFL_KEY}`,
   ]);
   clock.advance(10_000);
   await board(OXC);
-  expect(feed.requests).toHaveLength(2);
+  expect(feed.requests).toHaveLength(3);
 });
 
 test.each([

@@ -7,13 +7,17 @@ export { arrival, stop } from '../../server/src/feeds/tfl/arrivals.fixtures.ts';
 
 export const TFL_KEY = 'a-secret-tfl-key';
 
-/** The real server for one test, on a TfL that answers for each stop and line with its share of `rows`. */
-export async function startUnderground(rows, at = NOON) {
+/**
+ * The real server for one test, on a TfL stand-in that filters `rows` by stop or line, and serves `noticesResponse` as
+ * the station notices.
+ */
+export async function startUnderground(rows, now = NOON, noticesResponse = '[]') {
   const feed = await startLoopbackFeed(({ url }) => {
+    if (url.pathname.endsWith('/Disruption')) return noticesResponse;
     const id = url.pathname.split('/')[2];
     return JSON.stringify(rows.filter(({ naptanId, lineId }) => naptanId === id || lineId === id));
   });
-  const clock = stoppedClock(at);
+  const clock = stoppedClock(now);
   const server = await startServer({ clock, env: { TFL_KEY, TFL_URL: feed.url } });
   onTestFinished(() => {
     feed.close();

@@ -3,6 +3,7 @@ import { undergroundLines } from '@train-times/data/underground-lines';
 import type { FastifyReply } from 'fastify';
 import type { StandIn } from '../stand-in.ts';
 import { arrivalRows } from './arrivals.ts';
+import { stationNoticesRoute } from './station-notices.ts';
 import { lineStatusRoute } from './status.ts';
 
 interface ById {
@@ -26,6 +27,7 @@ export const unifiedApi: StandIn = (routes, parts) => {
     if (query.app_key !== key) return reply.code(429).type('text/plain').send('Invalid app_key is provided.');
   });
   lineStatusRoute(routes, parts);
+  stationNoticesRoute(routes, parts);
   routes.get<ById>('/StopPoint/:id/Arrivals', ({ params }, reply) => {
     const stop = stationTable.stations.find(({ id }) => id === params.id);
     return stop ? arrivalRows(clock.now(), stop.lines, stop.id) : refuseUnknown(reply, params.id);

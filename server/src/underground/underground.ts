@@ -1,5 +1,7 @@
+import type { RichText } from '@train-times/core/api/common';
 import { FeedUnavailable, nullIfUnavailable } from '../feeds/feed-unavailable.ts';
 import type { TflArrivals } from '../feeds/tfl/arrivals.ts';
+import type { TflStationNotices } from '../feeds/tfl/station-notices.ts';
 import type { Sourced } from '../railway/source.ts';
 import type { StopBoard } from './board.ts';
 import type { TrainRef } from './train-id.ts';
@@ -23,6 +25,15 @@ export async function readBoard(
     ...here,
     value: { trains: here.value, to: toIds && { stopIds: toIds, arrivals: current }, isOld: here.stale },
   };
+}
+
+/** Adds the notices of the station `stopId` to its `board`. */
+export async function addNotices(
+  board: Sourced<StopBoard>,
+  stationNotices: TflStationNotices,
+  stopId: string,
+): Promise<Sourced<StopBoard & { messages: RichText[] }>> {
+  return { ...board, value: { ...board.value, messages: await stationNotices.getMessages(stopId) } };
 }
 
 /**
