@@ -42,6 +42,11 @@ export function webUrl(address: string): string | null {
   return url && /^https?:$/.test(url.protocol) ? url.href : null;
 }
 
+/** One string for each block of `text`. */
+export function toPlainLines(text: RichText): string[] {
+  return text.map(({ spans }) => spans.map((span) => span.text).join(''));
+}
+
 /** Reads a feed's loose HTML. Markup that has no place in `RichText` is dropped, and its words are kept. */
 export function toRichText(html: string): RichText {
   const blocks: RichText = [];

@@ -15,8 +15,6 @@ const MOST_ENDS = 6;
 
 /** "between A / B and C / D", up to the next word that can be no part of a name. */
 const STRETCH = /\b[Bb]etween (.{1,200}?) and ((?:[\p{Lu}\d/&(]\S*(?<![.,;:]) )*\S+)/gu;
-/** Advice on other ways to travel names stations where nothing is wrong. */
-const OTHER_TRANSPORT = /\bunderground\b|\(\w+ line\)|\b(london|local) bus/i;
 
 /** Works out which rail stations an incident affects, from its words alone. */
 export class AffectedStations {
@@ -35,7 +33,7 @@ export class AffectedStations {
 
   /** Those that it names, and those on any stretch of line that its `headlines` put it on. */
   idsFor(headlines: readonly string[], details: readonly string[]): string[] {
-    const named = this.names.namedIn([...headlines, ...details.filter((line) => !OTHER_TRANSPORT.test(line))]);
+    const named = this.names.namedIn([...headlines, ...details]);
     const endsIn = (phrase = '') => this.names.namedIn([`between ${phrase}`], named).slice(0, MOST_ENDS);
     const passed = headlines
       .flatMap((line) => [...line.matchAll(STRETCH)])

@@ -5,8 +5,8 @@ import { FeedUnavailable } from '../feeds/feed-unavailable.ts';
 import type { Sourced } from '../railway/source.ts';
 
 const KEY = 'list';
-/** How long a feed that failed last time may hold up an answer that the others could give. */
-const RETRY_WAIT_MS = SECOND_MS;
+/** How long a caller waits for a download when the cached list is recent, or when the previous download failed. */
+const SHORT_TIMEOUT_MS = SECOND_MS;
 
 interface Options<T> {
   readonly clock: Clock;
@@ -15,7 +15,7 @@ interface Options<T> {
   readonly download: (() => Promise<T>) | null;
 }
 
-/** A feed that is one list, downloaded whole. While the last list is recent, nobody waits for the next. */
+/** A feed that is one list, downloaded whole. A download that outlasts its caller's timeout still fills the cache. */
 export class Bulletin<T> {
   readonly isOff: boolean;
   private readonly options: Options<T>;
@@ -32,13 +32,13 @@ export class Bulletin<T> {
     const { download, clock, refreshMs } = this.options;
     if (!download) throw new FeedUnavailable('the feed is off');
     const last = this.cache.last(KEY);
-    const latest = this.cache.get(KEY, {
+    const isRecent = last !== null && Math.abs(clock.now() - last.generatedAt) <= RECENT_LIST_MS;
+    const latest = await this.cache.get(KEY, {
       isFresh: (ageMs) => ageMs < refreshMs,
       load: () => this.load(download),
-      ...(this.isFailing && { deadline: AbortSignal.timeout(RETRY_WAIT_MS) }),
+      deadline: isRecent || this.isFailing ? AbortSignal.timeout(SHORT_TIMEOUT_MS) : undefined,
     });
-    if (!last || Math.abs(clock.now() - last.generatedAt) > RECENT_LIST_MS) return latest;
-    return { ...last, stale: this.isFailing };
+    return isRecent ? { ...latest, stale: this.isFailing } : latest;
   }
 
   private async load(download: () => Promise<T>): Promise<T> {

@@ -4,8 +4,9 @@ import { DAY_MS, MINUTE_MS, toIso, type Instant } from '@train-times/core/time/i
 import { railDate, railInstantOn, railTimeOfDay } from '@train-times/core/time/rail-time';
 import type { AffectedStations } from '../../incidents/affected-stations.ts';
 import type { Report } from '../../incidents/report.ts';
+import { removeTravelAdvice } from '../../incidents/travel-advice.ts';
 import { flag, type Element } from '../push-port/element.ts';
-import { toRichText, webUrl } from '../rich-text.ts';
+import { toPlainLines, toRichText, webUrl } from '../rich-text.ts';
 import { elementsAt, readItems, textAt } from './items.ts';
 
 const SUMMARY_CHARACTERS = 240;
@@ -18,7 +19,6 @@ interface Context {
 }
 
 const fieldAt = (item: Element, ...path: string[]) => textAt(item, ...path).slice(0, MAX_FIELD_CHARACTERS);
-const linesOf = (text: RichText) => text.map(({ spans }) => spans.map((span) => span.text).join(''));
 
 function instantAt(element: Element, ...path: string[]): Instant | null {
   const text = textAt(element, ...path);
@@ -58,7 +58,7 @@ function linksOf(item: Element): Pick<Incident, 'pageUrl' | 'mapUrl'> {
 
 function summaryOf(description: RichText): string {
   const isProse = ({ kind, spans }: RichText[number]) => kind === 'paragraph' && spans.some((span) => !span.isStrong);
-  const [opening = ''] = linesOf(description.filter(isProse));
+  const [opening = ''] = toPlainLines(description.filter(isProse));
   if (opening.length <= SUMMARY_CHARACTERS) return opening;
   return `${opening.slice(0, SUMMARY_CHARACTERS).replace(/\W+\w*$/, '')}…`;
 }
@@ -78,7 +78,7 @@ function readIncident(item: Element, { now, affected }: Context): Report | null 
   const description = toRichText(fieldAt(item, 'Description'));
   const summary = summaryOf(description);
   // Some editors part the routes with a blank line in place of a new paragraph.
-  const routes = linesOf(toRichText(fieldAt(item, 'Affects', 'RoutesAffected').replaceAll('\n\n', '<br>')));
+  const routes = toPlainLines(toRichText(fieldAt(item, 'Affects', 'RoutesAffected').replaceAll('\n\n', '<br>')));
   // Planned work lists every route that it so much as touches, but disruption is felt all along its routes.
   const headlines = planned ? [title, summary] : [title, summary, ...routes];
   const operators = elementsAt(item, 'Affects', 'Operators', 'AffectedOperator');
@@ -95,7 +95,7 @@ function readIncident(item: Element, { now, affected }: Context): Report | null 
       ...severityOf(item, title, planned),
       ...linksOf(item),
       operators: operators.map((operator) => textAt(operator, 'OperatorName')).filter(Boolean),
-      stationIds: affected.idsFor(headlines, [...routes, ...linesOf(description)]),
+      stationIds: affected.idsFor(headlines, [...routes, ...removeTravelAdvice(description)]),
     },
     description,
     updatedAt: toIso(instantAt(item, 'ChangeHistory', 'LastChangedDate')),
