@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { placedTrain } from '../support/placed-train.ts';
+import { createPositionsAnswer, placedTrain } from '../support/placed-train.ts';
 import { bearingTo, errorDeg, FOOTBRIDGE, openAr } from './support/ar.ts';
 import { journeys } from './support/journey.ts';
 
@@ -18,7 +18,7 @@ async function nextArrival({ demo, clock }) {
 
 /** Opens AR with one train, which stands still, in place of the server's. */
 function openWithOneTrain(open, clock) {
-  const json = { stale: false, positions: [placedTrain(WINDMILL_BRIDGE, clock.now())] };
+  const json = createPositionsAnswer([placedTrain(WINDMILL_BRIDGE, clock.now())], clock.now());
   return openAr(async (options) => {
     const page = await open(options);
     await page.route('**/positions?*', (route) => route.fulfill({ json }));

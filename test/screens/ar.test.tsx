@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, Linking } from 'react-native';
-import { placedTrain } from '../support/placed-train';
+import { createPositionsAnswer, placedTrain } from '../support/placed-train';
 import { press } from './support/actions';
 import { fixedAttitude, fixedCamera } from './support/ar-devices';
 import { BESIDE_EAST_CROYDON, launch, NOW, wait } from './support/launch';
@@ -13,7 +13,7 @@ const BANNER = 'Estimated positions · not all trains shown · freight never sho
 const DUE_NORTH = { ...BESIDE_EAST_CROYDON, lat: 51.3855 };
 const DUE_EAST = { ...BESIDE_EAST_CROYDON, lon: -0.08 };
 
-const positions = (...trains) => ({ '/positions': { stale: false, positions: trains } });
+const positions = (...trains) => ({ '/positions': createPositionsAnswer(trains, NOW) });
 const button = (name) => screen.queryByRole('button', { name });
 const layOut = (element, layout) =>
   fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...layout } } });

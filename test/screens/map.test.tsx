@@ -4,7 +4,7 @@ import { steadyTrajectory } from '@train-times/core/motion/motion.fixtures';
 import { MINUTE_MS, toIso } from '@train-times/core/time/instant';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { View } from 'react-native';
-import { placedTrain } from '../support/placed-train';
+import { createPositionsAnswer, placedTrain } from '../support/placed-train';
 import { pointOnMap, trainMarkersIn } from '../support/train-markers';
 import { press } from './support/actions';
 import { launch, NOW, wait } from './support/launch';
@@ -43,8 +43,13 @@ const standingAtA = (changes) => running({ ...A, trajectory: placedTrain(A, NOW)
 
 async function openMap(positions, options = {}) {
   const answers = {
-    '/positions': Array.isArray(positions) ? { positions } : positions,
-    '/service/brighton/route': { paths: [encodePath(pathThrough(LINE))], calls: [{ stationId: 'ECR' }] },
+    '/positions': Array.isArray(positions) ? createPositionsAnswer(positions, NOW) : positions,
+    '/service/brighton/route': {
+      stale: false,
+      generatedAt: toIso(NOW),
+      paths: [encodePath(pathThrough(LINE))],
+      calls: [{ stationId: 'ECR', name: 'East Croydon', ...EAST_CROYDON }],
+    },
   };
   const phone = await launch({ path: '/map', answers, ...options });
   fireEvent(screen.getByRole('img', { name: /^Map/ }), 'layout', { nativeEvent: { layout: SIZE } });
@@ -95,9 +100,8 @@ test('a train turns grey when its report gets too old, without waiting for the n
 });
 
 test('a link to a service follows it, with a card that leads to its details', async () => {
-  const byService = (url) => ({
-    positions: url.searchParams.has('service') ? [running({ lateMinutes: 3, isLive: false })] : [],
-  });
+  const byService = (url) =>
+    createPositionsAnswer(url.searchParams.has('service') ? [running({ lateMinutes: 3, isLive: false })] : [], NOW);
   await openMap(byService, { path: '/map?service=brighton' });
   expect(markers()[0].x).toBeCloseTo(SIZE.width / 2, -0.5);
   expect(screen.getByRole('switch', { name: 'Follow' })).toBeChecked();
@@ -116,10 +120,10 @@ test('a link to a service follows it, with a card that leads to its details', as
 });
 
 test.each([
-  ['cannot be placed', () => ({ positions: [] }), 'This train is not on the map'],
+  ['cannot be placed', () => createPositionsAnswer([], NOW), 'This train is not on the map'],
   ['is unknown', () => new Response('{}', { status: 404 }), 'Train not found'],
 ])('a link to a service that %s says so', async (_, answer, title) => {
-  await openMap((url) => (url.searchParams.has('service') ? answer() : { positions: [] }), {
+  await openMap((url) => (url.searchParams.has('service') ? answer() : createPositionsAnswer([], NOW)), {
     path: '/map?service=gone',
   });
   expect(screen.getByRole('heading', { name: title })).toBeVisible();
@@ -141,7 +145,7 @@ test('positions refresh every 30 seconds, and offline no train is drawn', async 
 });
 
 test("the server's last answer is not drawn once its feed has failed", async () => {
-  await openMap({ stale: true, positions: [running()] });
+  await openMap(createPositionsAnswer([running()], NOW, { stale: true }));
   expect(screen.getByText('Live data unavailable')).toBeVisible();
   expect(markers()).toEqual([]);
 });

@@ -49,7 +49,9 @@ test('draws the coaches, and says where there is most room', async () => {
 
 test('a dividing train shows where it divides, and the calls of its other portion', async () => {
   const callingPoints = [point('10:15', 'East Croydon'), point('10:30', 'London Bridge')];
-  await open({ portions: [{ kind: 'divides', atIndex: 2, vehicle: 'train', end: 'rear', callingPoints }] });
+  await open({
+    portions: [{ kind: 'divides', atIndex: 2, vehicle: 'train', end: 'rear', isCancelled: false, callingPoints }],
+  });
   expect(screen.getByText('Divides here: Rear coaches to London Bridge')).toBeVisible();
   expect(screen.getByLabelText('10:30 London Bridge, On time')).toBeVisible();
 });
@@ -81,7 +83,7 @@ test.each([
 
 test('a refresh asks only for what has changed', async () => {
   const { server } = await open({ edition: 'first' });
-  const changes = { changes: { edition: 'second', lateMinutes: 9 }, pointChanges: { 2: { platform: '6' } } };
+  const changes = { changes: { edition: 'second', lateMinutes: 9 }, pointChanges: [{}, {}, { platform: '6' }, {}] };
   server.answers['/service/ECR-1010'] = { stale: false, generatedAt: at('10:05'), ...changes };
   await press('Live. Refresh');
   expect(server.requests.at(-1)).toBe('/service/ECR-1010?since=first');

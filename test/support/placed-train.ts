@@ -12,18 +12,32 @@ export function placedTrain(place, now, changes = {}) {
     stale: false,
     isLive: true,
     destinationName: 'Brighton',
+    headcode: null,
+    operator: 'Southern',
     ...place,
+    bearingDeg: 0,
+    estimated: true,
+    uncertaintyMetres: 0,
+    computedAt: inSeconds(0),
+    lastReport: null,
     trajectory: {
       ...steadyTrajectory([place, { ...place, lat: place.lat + 0.01 }], { startsAt: now }),
       metres: [0, 0],
     },
+    ...changes,
     call: {
+      stationId: 'ECR',
       scheduled: '10:08',
       expected: 'On time',
       arrivesAt: inSeconds(170),
       departsAt: inSeconds(180),
       platform: '3',
+      ...changes.call,
     },
-    ...changes,
   };
+}
+
+/** A constructed `/positions` answer, generated at `now`. */
+export function createPositionsAnswer(positions, now, changes = {}) {
+  return { stale: false, generatedAt: new Date(now).toISOString(), offersAllTrains: false, positions, ...changes };
 }

@@ -1,4 +1,4 @@
-import type { TrainPosition } from '@train-times/core/api/positions';
+import { positionsAnswer, type TrainPosition } from '@train-times/core/api/positions';
 import type { Station } from '@train-times/core/api/stations';
 import { mostPressing } from '@train-times/core/ar/pressing';
 import { SECOND_MS, type Instant } from '@train-times/core/time/instant';
@@ -34,7 +34,11 @@ export class ArStore {
     this.isMotionReduced = isMotionReduced;
     this.now = model.clock.now();
     this.standpoint = new Standpoint(model.services.location, model.clock);
-    this.live = new LiveTrains(model.api, () => this.station && `/positions?station=${this.station.id}`);
+    this.live = new LiveTrains(
+      model.api,
+      () => this.station && `/positions?station=${this.station.id}`,
+      positionsAnswer,
+    );
     makeAutoObservable<this, 'model'>(this, {
       model: false,
       trains: observableRef,

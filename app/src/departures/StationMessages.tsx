@@ -25,7 +25,7 @@ export function StationMessages({ messages }: { messages: RichText[] }) {
         style={styles.summary}
       >
         <Icon glyph={Info} colour="warning" size={18} />
-        <Text variant={isOpen ? 'label' : 'detail'} numberOfLines={1} style={styles.opening}>
+        <Text variant={isOpen ? 'label' : 'detail'} testID="preview" numberOfLines={1} style={styles.opening}>
           {isOpen ? title : opening}
         </Text>
         <Icon glyph={isOpen ? ChevronUp : ChevronDown} size={18} />

@@ -1,11 +1,11 @@
-import type { BoardKind, DeparturesAnswer } from '@train-times/core/api/departures';
+import { departuresAnswer, type BoardKind, type DeparturesAnswer } from '@train-times/core/api/departures';
 import type { Station } from '@train-times/core/api/stations';
 import { distanceMetres } from '@train-times/core/geometry/place';
 import { stopsMeant } from '@train-times/core/stations/stops-meant';
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
 import { apiPath } from '../model/api';
 import type { AppModel } from '../model/app-model';
-import { LiveAnswer } from '../model/live-answer';
+import { createRequest, LiveAnswer } from '../model/live-answer';
 import { chooseBoard } from './choose-board';
 import { SavedBoards } from './saved-boards';
 import { walkMinutes } from './walking';
@@ -22,7 +22,7 @@ export class BoardStore {
   constructor(model: AppModel) {
     this.model = model;
     this.saved = new SavedBoards(model.services.storage);
-    this.live = new LiveAnswer(model.api, () => this.path);
+    this.live = new LiveAnswer(model.api, () => this.path, createRequest(departuresAnswer));
     makeAutoObservable<this, 'model' | 'lastOffer'>(this, { model: false, lastOffer: observableRef });
   }
 

@@ -1,35 +1,14 @@
 import type { Departure, Journey } from '@train-times/core/api/departures';
-import { parseTimeOfDay, railClock } from '@train-times/core/time/rail-time';
-import { COACHES_AT } from '../service/coach-words';
+import { describePortion } from '@train-times/core/railway/portion-advice';
+import { railClock } from '@train-times/core/time/rail-time';
 import { formatMinutes } from '../ui/format-time';
 import { dotted } from '../ui/phrases';
 import type { Tone } from '../ui/theme';
-import { toneAsOf } from '../ui/tone-as-of';
-import { trainStatus } from '../ui/train-status';
-
-/** What stands under the time. */
-export function expectedStatus(
-  { expected, lateMinutes, isCancelled }: Departure,
-  isLive: boolean,
-): { tone: Tone; words: string; spokenWords: string } {
-  const { tone } = trainStatus({ lateMinutes: lateMinutes ?? 0, isCancelled, isDelayUnknown: expected === 'Delayed' });
-  const isTime = parseTimeOfDay(expected) !== null;
-  return {
-    tone: expected === 'No report' ? 'muted' : toneAsOf(tone, isLive),
-    words: isTime ? `Exp ${expected}` : expected,
-    spokenWords: isTime ? `expected ${expected}` : expected,
-  };
-}
 
 /** Each place that heads the row, with its own via text. */
 export function placesOf({ originName, destinations }: Departure): { name: string; via: string | null }[] {
   if (originName) return [{ name: `From ${originName}`, via: null }];
   return destinations.map(({ name, via }, index) => ({ name: index === 0 ? name : `& ${name}`, via }));
-}
-
-export function platformWords({ platform, formerPlatform }: Departure): string {
-  if (platform === null) return 'no platform given';
-  return formerPlatform === null ? `platform ${platform}` : `platform changed from ${formerPlatform} to ${platform}`;
 }
 
 /** "Arrives 08:40 · 28 min". */
@@ -39,10 +18,6 @@ export function arrivalWords({ arrivesAt, isArrivalUncertain, minutes }: Journey
   return dotted(arrival, minutes !== null && formatMinutes(minutes));
 }
 
-function portionAdvice({ end, destinationName, dividesAtName }: NonNullable<Journey['portion']>): string {
-  return `${end ? COACHES_AT[end] : `${destinationName} portion`} only: divides at ${dividesAtName}`;
-}
-
 /** What could put a passenger on this train in the wrong place. */
 export function warningsOf(departure: Departure, toName: string | null): { tone: Tone; words: string }[] {
   const { journey, bookedDestinationName, isCancelled } = departure;
@@ -50,7 +25,7 @@ export function warningsOf(departure: Departure, toName: string | null): { tone:
   if (journey?.isCallCancelled && toName) return [{ tone: 'bad', words: `No longer calls at ${toName}` }];
   const warnings = [
     bookedDestinationName && `No longer runs to ${bookedDestinationName}`,
-    journey?.portion && portionAdvice(journey.portion),
+    journey?.portion && describePortion(journey.portion),
   ];
   return warnings.flatMap((words) => (words ? { tone: 'warning', words } : []));
 }

@@ -1,15 +1,9 @@
+import { describePlatform, getExpectedStatus } from '@train-times/core/railway/train-status';
 import { coachCount } from '../service/coach-words';
 import { dotted, spoken } from '../ui/phrases';
 import type { Tone } from '../ui/theme';
-import {
-  arrivalWords,
-  expectedStatus,
-  leaveWords,
-  placesOf,
-  platformWords,
-  shortReason,
-  warningsOf,
-} from './departure-words';
+import { toneAsOf } from '../ui/tone-as-of';
+import { arrivalWords, leaveWords, placesOf, shortReason, warningsOf } from './departure-words';
 import type { RailRow } from './rail-rows';
 
 const VEHICLE_NAMES = { bus: 'Bus', ferry: 'Ferry' };
@@ -26,8 +20,9 @@ function badgesOf({ departure: { vehicle, journey, originName }, mayHaveGone }: 
 export function rowWords(row: RailRow, isLive: boolean, toName: string | null) {
   const { departure, leaveInMinutes } = row;
   const { scheduled, originName, operator, carriages, journey, reason } = departure;
+  const status = getExpectedStatus(departure);
   const words = {
-    status: expectedStatus(departure, isLive),
+    status: { ...status, tone: toneAsOf(status.tone, isLive) },
     places: placesOf(departure),
     arrival: journey && arrivalWords(journey),
     train: dotted(operator, carriages !== null && coachCount(carriages)),
@@ -40,7 +35,7 @@ export function rowWords(row: RailRow, isLive: boolean, toName: string | null) {
   const label = spoken(
     originName ? `${scheduled} from ${originName}` : `${scheduled} to ${destinations}`,
     words.status.spokenWords,
-    !departure.isCancelled && platformWords(departure),
+    !departure.isCancelled && describePlatform(departure),
     ...words.badges.map((badge) => badge.label),
     ...words.warnings.map((warning) => warning.words),
     words.arrival,

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/query-core';
 import { GENERATED_AT_HEADER } from '@train-times/core/api/common';
 import { SECOND_MS } from '@train-times/core/time/instant';
+import type { ZodType } from 'zod';
 import type { Services } from '../platform/services';
 import { ServerClock } from './server-clock';
 
@@ -23,6 +24,9 @@ export function apiPath(path: string, query: Record<string, string | null>): str
   return `${path}?${new URLSearchParams(given).toString()}`;
 }
 
+/** The server sends only JSON, so an HTML error comes from a captive portal or proxy and its status means nothing. */
+const isHtml = ({ headers }: Response) => headers.get('Content-Type')?.startsWith('text/html') === true;
+
 type Connection = Pick<Services, 'apiUrl' | 'fetch' | 'clock'>;
 
 /** The app's one way to the server. */
@@ -37,6 +41,13 @@ export class Api {
     this.clock = new ServerClock(connection.clock);
   }
 
+  /** As `request`, and also rejects a body that does not match `schema`. */
+  async requestValid<Answer>(path: string, schema: ZodType<Answer>, init?: RequestInit): Promise<Answer> {
+    const result = schema.safeParse(await this.request(path, init));
+    if (!result.success) throw new ApiFailure(null);
+    return result.data;
+  }
+
   /** Rejects with an `ApiFailure`. */
   async request<Answer>(path: string, init: RequestInit = {}): Promise<Answer> {
     const { apiUrl, fetch, clock } = this.connection;
@@ -45,7 +56,7 @@ export class Api {
     const askedAt = clock.now();
     try {
       const response = await fetch(apiUrl + path, { ...init, signal: abort.signal });
-      if (!response.ok) throw new ApiFailure(response.status);
+      if (!response.ok) throw new ApiFailure(isHtml(response) ? null : response.status);
       const answer = (await response.json()) as Answer & object;
       if (!('generatedAt' in answer)) return answer;
       // Only feed answers set the clock: the others may have sat in a cache for hours.

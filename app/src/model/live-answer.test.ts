@@ -1,7 +1,8 @@
 import { observable, runInAction } from 'mobx';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import * as z from 'zod';
 import { Api } from './api';
-import { LiveAnswer } from './live-answer';
+import { createRequest, LiveAnswer } from './live-answer';
 
 const NOW = Date.parse('2027-01-12T10:00:00Z');
 const pass = (ms = 0) => vi.advanceTimersByTimeAsync(ms);
@@ -12,9 +13,9 @@ beforeEach(() => {
   return () => vi.useRealTimers();
 });
 
-function watch(fetch, path = () => '/board') {
+function watch(fetch, path = () => '/board', schema = z.any()) {
   const api = new Api({ apiUrl: '', fetch, clock: Date });
-  const live = new LiveAnswer(api, path);
+  const live = new LiveAnswer(api, path, createRequest(schema));
   const stop = live.watch();
   onTestFinished(stop);
   return { api, live, stop };
@@ -34,7 +35,7 @@ test('a failure keeps the last answer, and stands until a request succeeds', asy
   const fetch = vi.fn().mockResolvedValue(answerOf({ rows: 1 }));
   const { live } = watch(fetch);
   await pass();
-  fetch.mockResolvedValueOnce({ ok: false, status: 503 });
+  fetch.mockResolvedValueOnce(Response.json({}, { status: 503 }));
   await live.refresh();
   expect([live.answer, live.failure.status]).toEqual([{ rows: 1 }, 503]);
 
@@ -42,6 +43,23 @@ test('a failure keeps the last answer, and stands until a request succeeds', asy
   expect(live.failure.status).toBe(503);
   await retry;
   expect(live.failure).toBeNull();
+});
+
+test('a body that fails the schema is a failure, and keeps the last answer', async () => {
+  const fetch = vi
+    .fn()
+    .mockResolvedValueOnce(answerOf({ rows: 1 }))
+    .mockResolvedValue(answerOf({ rows: 'many' }));
+  const { live } = watch(fetch, undefined, z.object({ rows: z.number() }));
+  await pass();
+  await live.refresh();
+  expect([live.answer, live.failure.status]).toEqual([{ rows: 1 }, null]);
+});
+
+test("an HTML 404 counts as no connection, not as the server's 404", async () => {
+  const { live } = watch(async () => new Response('', { status: 404, headers: { 'Content-Type': 'text/html' } }));
+  await pass();
+  expect(live.failure.status).toBeNull();
 });
 
 test('a request that hangs fails after 12 seconds', async () => {

@@ -1,6 +1,7 @@
 import { QueryObserver, skipToken, type QueryObserverOptions } from '@tanstack/query-core';
 import { SECOND_MS } from '@train-times/core/time/instant';
 import { createAtom, reaction } from 'mobx';
+import type { ZodType } from 'zod';
 import type { Api, ApiFailure } from './api';
 
 export const REFRESH_MS = 30 * SECOND_MS;
@@ -8,6 +9,11 @@ const RETRY_MS = 5 * SECOND_MS;
 
 /** Fetches a path. Knowing the answer that is `held`, it may ask only for what has changed. */
 type Request<Answer> = (api: Api, path: string, held: Answer | undefined) => Promise<Answer>;
+
+/** A `Request` that downloads the whole answer and validates it against `schema`. */
+export function createRequest<Answer>(schema: ZodType<Answer>): Request<Answer> {
+  return (api, path) => api.requestValid(path, schema);
+}
 
 /**
  * The server's answer for a path, as observable state. The path may depend on other observables; answers are kept by
@@ -20,7 +26,7 @@ export class LiveAnswer<Answer> {
   private readonly news = createAtom('LiveAnswer');
   private lastFailure: ApiFailure | null = null;
 
-  constructor(api: Api, path: () => string | null, request: Request<Answer> = (_, to) => api.request(to)) {
+  constructor(api: Api, path: () => string | null, request: Request<Answer>) {
     this.api = api;
     this.path = path;
     this.request = request;

@@ -1,6 +1,7 @@
 import { blankWhereabouts, locate } from '@train-times/core/motion/motion';
 import { steadyTrajectory } from '@train-times/core/motion/motion.fixtures';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import * as z from 'zod';
 import { Api } from './api';
 import { LiveTrains, setMoving } from './live-trains';
 
@@ -11,7 +12,7 @@ const TRAIN = { runKey: 'a' };
 
 function trainsFrom(...replies) {
   const fetch = async () => replies.shift() ?? Promise.reject(new TypeError('Offline'));
-  return new LiveTrains(new Api({ apiUrl: '', fetch, clock: Date }), () => '/positions?station=ECR');
+  return new LiveTrains(new Api({ apiUrl: '', fetch, clock: Date }), () => '/positions?station=ECR', z.any());
 }
 
 async function visit(trains, { afterMs }) {

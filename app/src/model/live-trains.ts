@@ -3,8 +3,9 @@ import { easeMotion } from '@train-times/core/motion/ease';
 import { prepareMotion, type Motion } from '@train-times/core/motion/motion';
 import type { Instant } from '@train-times/core/time/instant';
 import { computed, makeObservable } from 'mobx';
+import type { ZodType } from 'zod';
 import type { Api } from './api';
-import { LiveAnswer, REFRESH_MS } from './live-answer';
+import { createRequest, LiveAnswer, REFRESH_MS } from './live-answer';
 
 /** An answer kept from an earlier visit is not shown again after this long. */
 const OUTDATED_MS = 2 * REFRESH_MS;
@@ -18,10 +19,10 @@ export class LiveTrains<Train extends TrainMarker = TrainPosition> {
   private readonly path: () => string | null;
   private readonly live: LiveAnswer<TrainsAnswer<Train>>;
 
-  constructor(api: Api, path: () => string | null) {
+  constructor(api: Api, path: () => string | null, schema: ZodType<TrainsAnswer<Train>>) {
     this.api = api;
     this.path = path;
-    this.live = new LiveAnswer(api, path);
+    this.live = new LiveAnswer(api, path, createRequest(schema));
     makeObservable(this, { state: computed, trains: computed });
   }
 

@@ -1,7 +1,7 @@
 import type { ServiceDetail } from '@train-times/core/api/service';
+import { getTrainStatus } from '@train-times/core/railway/train-status';
 import { dotted } from '../ui/phrases';
 import { SectionHeading } from '../ui/SectionHeading';
-import { trainStatus } from '../ui/train-status';
 import { TrainRow } from './TrainRow';
 
 type FormingTrain = NonNullable<ServiceDetail['formedBy']>;
@@ -9,7 +9,7 @@ type FormingTrain = NonNullable<ServiceDetail['formedBy']>;
 function arrivalStatus({ scheduled, expected, lateMinutes, hasArrived }: FormingTrain['arrival']) {
   if (expected === 'No report') return { tone: 'muted', words: expected } as const;
   const [isCancelled, isDelayUnknown] = [expected === 'Cancelled', expected === 'Delayed'];
-  const { tone, words } = trainStatus({ lateMinutes: lateMinutes ?? 0, isCancelled, isDelayUnknown });
+  const { tone, words } = getTrainStatus({ lateMinutes: lateMinutes ?? 0, isCancelled, isDelayUnknown });
   const arrival = hasArrived ? 'Has arrived' : `Due in at ${lateMinutes ? expected : scheduled}`;
   return { tone, words: dotted(arrival, words) };
 }

@@ -1,7 +1,7 @@
 import type { CallingPoint, ServiceDetail } from '@train-times/core/api/service';
+import { getTrainStatus } from '@train-times/core/railway/train-status';
 import { dotted } from '../ui/phrases';
 import type { Tone } from '../ui/theme';
-import { trainStatus } from '../ui/train-status';
 import { meetingWords } from './portions';
 import { serviceStatus } from './service-status';
 
@@ -26,12 +26,12 @@ export interface DiagramRow {
 function pointStatus(point: CallingPoint, isArrival: boolean): DiagramRow['status'] {
   const { expected, actual, lateMinutes, isCancelled } = point;
   const isDelayUnknown = expected === 'Delayed';
-  if (isCancelled || isDelayUnknown) return trainStatus({ lateMinutes: 0, isCancelled, isDelayUnknown });
+  if (isCancelled || isDelayUnknown) return getTrainStatus({ lateMinutes: 0, isCancelled, isDelayUnknown });
   const time = actual ?? expected ?? '';
   if (lateMinutes === null || time === 'On time') return { tone: 'muted', words: time };
 
   const verb = actual === null ? 'Expected' : point.isPass ? 'Passed' : isArrival ? 'Arrived' : 'Left';
-  const { tone, words } = trainStatus({ lateMinutes });
+  const { tone, words } = getTrainStatus({ lateMinutes });
   return tone === 'good'
     ? { tone: 'muted', words: `${verb} ${time}` }
     : { tone, words: dotted(`${verb} ${time}`, words) };

@@ -1,5 +1,5 @@
 import type { ServiceDetail } from '@train-times/core/api/service';
-import { COACHES_AT } from './coach-words';
+import { COACHES_AT } from '@train-times/core/railway/portion-advice';
 
 type Portion = ServiceDetail['portions'][number];
 

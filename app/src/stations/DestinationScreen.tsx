@@ -1,4 +1,4 @@
-import type { DeparturesAnswer } from '@train-times/core/api/departures';
+import { departuresAnswer } from '@train-times/core/api/departures';
 import type { Station } from '@train-times/core/api/stations';
 import { stopsMeant } from '@train-times/core/stations/stops-meant';
 import { useLocalSearchParams } from 'expo-router';
@@ -31,7 +31,7 @@ const Picker = observer(function Picker({ from }: { from: Station }) {
   const [text, setText] = useState('');
   const canBeDestination = (to: Station) => to !== from && stopsMeant(model.stations.directory, from, to).length > 0;
   const matches = useStationSearch(text, from.type)?.filter(canBeDestination);
-  const { answer } = useLiveAnswer<DeparturesAnswer>(apiPath('/departures', { station: from.id }));
+  const { answer } = useLiveAnswer(apiPath('/departures', { station: from.id }), departuresAnswer);
 
   const terminusIds = new Set(answer?.departures.flatMap(({ destinations }) => destinations.map(({ id }) => id)));
   const termini = model.stations.directory.all.filter(({ id }) => terminusIds.has(id));

@@ -1,6 +1,6 @@
-import type { DeparturesAnswer } from '@train-times/core/api/departures';
+import { departuresAnswer } from '@train-times/core/api/departures';
+import { getExpectedStatus } from '@train-times/core/railway/train-status';
 import { observer } from 'mobx-react-lite';
-import { expectedStatus } from '../departures/departure-words';
 import { apiPath } from '../model/api';
 import { freshnessOf } from '../model/freshness';
 import { useLiveAnswer } from '../model/use-live-answer';
@@ -18,7 +18,7 @@ const WITHOUT_A_TRAIN = {
 
 /** A station with its next train that is running. */
 export const FavouriteRow = observer(function FavouriteRow(props: StationRowProps) {
-  const live = useLiveAnswer<DeparturesAnswer>(apiPath('/departures', { station: props.station.id }));
+  const live = useLiveAnswer(apiPath('/departures', { station: props.station.id }), departuresAnswer);
   const now = useNow();
   const freshness = freshnessOf(live, now);
   if (freshness === 'live' && props.station.type === 'underground') {
@@ -29,5 +29,5 @@ export const FavouriteRow = observer(function FavouriteRow(props: StationRowProp
   const next = freshness === 'live' && live.answer?.departures.find(({ isCancelled }) => !isCancelled);
   if (!next) return <StationRow {...props} detail={WITHOUT_A_TRAIN[freshness]} />;
   const service = next.vehicle === 'train' ? next.scheduled : `${next.scheduled} ${next.vehicle}`;
-  return <StationRow {...props} detail={`${service} to ${next.destinationName}`} status={expectedStatus(next, true)} />;
+  return <StationRow {...props} detail={`${service} to ${next.destinationName}`} status={getExpectedStatus(next)} />;
 });

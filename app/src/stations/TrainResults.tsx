@@ -1,4 +1,5 @@
-import type { TrainsAnswer } from '@train-times/core/api/trains';
+import { trainsAnswer } from '@train-times/core/api/trains';
+import { getTrainStatus } from '@train-times/core/railway/train-status';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { observer } from 'mobx-react-lite';
@@ -10,11 +11,10 @@ import { TrainRow } from '../service/TrainRow';
 import { EmptyState } from '../ui/EmptyState';
 import { LoadingRows } from '../ui/LoadingRows';
 import { SectionHeading } from '../ui/SectionHeading';
-import { trainStatus } from '../ui/train-status';
 
 /** The running trains that have a headcode. Several can share one, in different parts of the country. */
 export const TrainResults = observer(function TrainResults({ headcode }: { headcode: string }) {
-  const live = useLiveAnswer<TrainsAnswer>(apiPath('/trains', { headcode }));
+  const live = useLiveAnswer(apiPath('/trains', { headcode }), trainsAnswer);
   const freshness = freshnessOf(live, useNow());
   const trains = live.answer?.trains ?? [];
   const advice = 'Search for a station that it calls at instead.';
@@ -27,7 +27,7 @@ export const TrainResults = observer(function TrainResults({ headcode }: { headc
     <>
       <SectionHeading title={`Running as ${headcode}`} />
       {trains.map((train) => (
-        <TrainRow key={train.serviceId} train={train} status={trainStatus(train)} />
+        <TrainRow key={train.serviceId} train={train} status={getTrainStatus(train)} />
       ))}
     </>
   );

@@ -3,9 +3,10 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Canvas, Picture, useTypeface, type SkTypeface } from '@shopify/react-native-skia';
 import type { Box, Point } from '@train-times/core/map/plane';
 import { memo, useCallback, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppModel } from '../model/app-model';
 import { useWatch } from '../model/use-watch';
+import { useFontScale } from '../ui/font-scale';
 import type { CameraRig } from './camera/camera-rig';
 import { Cartographer } from './drawing/cartographer';
 import { Lettering } from './drawing/lettering';
@@ -37,7 +38,7 @@ function LetteredCanvas({
 }: Props & Record<'regular' | 'strong', SkTypeface>) {
   const model = useAppModel();
   const colours = useMapColours();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const scene = useScene();
   const cartographer = useMemo(() => {
     const lettering = new Lettering(regular, strong, fontScale, colours);

@@ -1,14 +1,21 @@
-import type { RouteAnswer, TrainMarker, TrainPosition } from '@train-times/core/api/positions';
+import {
+  areaAnswer,
+  positionsAnswer,
+  routeAnswer,
+  type RouteAnswer,
+  type TrainMarker,
+  type TrainPosition,
+} from '@train-times/core/api/positions';
 import type { Bounds } from '@train-times/core/geometry/bounds';
 import { areasCovering } from '@train-times/core/motion/areas';
 import { computed, computedStruct, makeObservable } from 'mobx';
 import { apiPath, type Api } from '../model/api';
-import { LiveAnswer } from '../model/live-answer';
+import { createRequest, LiveAnswer } from '../model/live-answer';
 import { LiveTrains } from '../model/live-trains';
 import { servicePath } from '../service/service-path';
 
 /** What the map is being asked to show. Each may depend on observables. */
-interface Wanted {
+interface MapQuery {
   readonly stationId: () => string | undefined;
   readonly serviceId: () => string | null;
   /** Where to show every train, if anywhere. */
@@ -24,17 +31,18 @@ export class MapTrains {
   readonly ofService: LiveTrains;
   private readonly ofAreas: LiveTrains<TrainMarker>[];
   private readonly routes: LiveAnswer<RouteAnswer>;
-  private readonly wanted: Wanted;
+  private readonly query: MapQuery;
 
-  constructor(api: Api, wanted: Wanted) {
-    this.wanted = wanted;
-    this.ofStation = new LiveTrains(api, () => positionsPath('station', wanted.stationId()));
-    this.ofService = new LiveTrains(api, () => positionsPath('service', wanted.serviceId()));
-    this.ofAreas = [0, 1, 2, 3].map((i) => new LiveTrains(api, () => positionsPath('area', this.areas[i])));
-    this.routes = new LiveAnswer(api, () => {
-      const serviceId = wanted.serviceId();
+  constructor(api: Api, query: MapQuery) {
+    this.query = query;
+    this.ofStation = new LiveTrains(api, () => positionsPath('station', query.stationId()), positionsAnswer);
+    this.ofService = new LiveTrains(api, () => positionsPath('service', query.serviceId()), positionsAnswer);
+    this.ofAreas = [0, 1, 2, 3].map((i) => new LiveTrains(api, () => positionsPath('area', this.areas[i]), areaAnswer));
+    const getRoutePath = () => {
+      const serviceId = query.serviceId();
       return serviceId && `${servicePath(serviceId)}/route`;
-    });
+    };
+    this.routes = new LiveAnswer(api, getRoutePath, createRequest(routeAnswer));
     makeObservable<this, 'areas'>(this, {
       areas: computedStruct,
       offersAllTrains: computed,
@@ -66,7 +74,7 @@ export class MapTrains {
     if (this.isUnavailable) return [];
     const tracked = this.ofService.trains;
     // Its run key changes when the server changes source, so the tracked train is matched by its id too.
-    const trackedId = tracked.length > 0 && this.wanted.serviceId();
+    const trackedId = tracked.length > 0 && this.query.serviceId();
     const others = [...this.ofAreas, this.ofStation]
       .flatMap(({ trains }) => trains)
       .filter(({ serviceId }) => serviceId !== trackedId);
@@ -92,7 +100,7 @@ export class MapTrains {
   }
 
   private get areas(): string[] {
-    const bounds = this.offersAllTrains && this.wanted.bounds();
+    const bounds = this.offersAllTrains && this.query.bounds();
     return bounds ? areasCovering(bounds) : [];
   }
 }

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { scaleTextStyle } from './font-scale';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { textStyles } from './Text';
@@ -42,7 +43,7 @@ export function SearchField({ label, ...input }: Props) {
         enterKeyHint="search"
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[textStyles.body, styles.input, { color: ink }]}
+        style={[scaleTextStyle(textStyles.body), styles.input, { color: ink }]}
       />
       {input.value !== '' && (
         <IconButton label="Clear search" glyph={X} colour="muted" onPress={() => input.onChangeText('')} />

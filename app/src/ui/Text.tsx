@@ -1,4 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { scaleTextStyle } from './font-scale';
 import { usePalette, type Colour } from './theme';
 import { typeface } from './typeface';
 
@@ -20,5 +21,6 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', colour = 'ink', style, ...props }: Props) {
-  return <NativeText {...props} style={[textStyles[variant], { color: usePalette()[colour] }, style]} />;
+  const textStyle = [textStyles[variant], { color: usePalette()[colour] }, style];
+  return <NativeText {...props} style={scaleTextStyle(textStyle, props.maxFontSizeMultiplier)} />;
 }

@@ -1,6 +1,7 @@
+import { describePlatform } from '@train-times/core/railway/train-status';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { arrivalWords, leaveWords, platformWords } from '../departures/departure-words';
+import { arrivalWords, leaveWords } from '../departures/departure-words';
 import { RowNotes, type Notes } from '../departures/RowNotes';
 import { servicePath } from '../service/service-path';
 import { ListRow } from '../ui/ListRow';
@@ -51,7 +52,7 @@ export function TubeTrainRow(props: Props) {
   const label = spoken(
     trainSentence(row),
     row.isArrivalOnly ? null : row.direction,
-    platformWords(departure),
+    describePlatform(departure),
     notes.warnings[0]?.words,
     notes.badges[0]?.label,
     arrival,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { trainStatus } from './train-status';
+import { getTrainStatus } from './train-status.ts';
 
 test.each([
   [{ lateMinutes: -1 }, 'good', '1 min early'],
@@ -11,5 +11,5 @@ test.each([
   [{ lateMinutes: 9, isStale: true }, 'muted', 'Stale'],
   [{ lateMinutes: 0, isCancelled: true }, 'bad', 'Cancelled'],
 ])('%j is %s: %s', (running, tone, words) => {
-  expect(trainStatus(running)).toEqual({ tone, words });
+  expect(getTrainStatus(running)).toEqual({ tone, words });
 });
