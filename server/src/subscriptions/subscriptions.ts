@@ -1,4 +1,4 @@
-import type { Entitlement, Receipt, StoreName } from '@train-times/core/api/entitlement';
+import { storeName, type Entitlement, type Receipt, type StoreName } from '@train-times/core/api/entitlement';
 import { DAY_MS, toIso, type Clock, type Instant } from '@train-times/core/time/instant';
 import type { Logger } from 'pino';
 import type { Database } from '../database/connect.ts';
@@ -93,8 +93,13 @@ export async function openSubscriptions(
   settings: SubscriptionSettings,
   { db, clock, log }: { readonly db: Database; readonly clock: Clock; readonly log: Logger },
 ): Promise<Subscriptions> {
+  const clients = await loadStoreClients(settings);
+  const disabledStores = storeName.options.filter((store) => !clients[store]);
+  if (disabledStores.length > 0) {
+    log.info(`These stores have no key, and their purchases are refused: ${disabledStores.join(', ')}`);
+  }
   return new Subscriptions({
-    clients: await loadStoreClients(settings),
+    clients,
     productIds: new Set(settings.catalogue.plans.map(({ productId }) => productId)),
     repository: new PurchaseRepository(db),
     clock,
