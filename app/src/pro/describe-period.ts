@@ -2,7 +2,12 @@ import { OFFLINE_GRACE_MS } from '@train-times/core/subscriptions/pro-deadline';
 import type { Instant } from '@train-times/core/time/instant';
 
 function formatDate(instant: Instant): string {
-  return new Date(instant).toLocaleDateString('en-GB', { day: 'numeric', month: 'long', year: 'numeric' });
+  return new Date(instant).toLocaleDateString('en-GB', {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+    timeZone: 'Europe/London',
+  });
 }
 
 /** Describes the period of an entitlement that still grants Pro at `now`. */

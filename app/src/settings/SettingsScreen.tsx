@@ -1,6 +1,9 @@
+import { LegalSection } from '../pro/LegalSection';
+import { ProSection } from '../pro/ProSection';
 import { Page } from '../ui/Page';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { WidgetsSection } from '../widgets/settings/WidgetsSection';
 import { CreditsSection } from './CreditsSection';
 import { FavouritesSection } from './FavouritesSection';
 import { SafetySection } from './SafetySection';
@@ -11,9 +14,12 @@ export function SettingsScreen() {
     <Screen>
       <ScreenHeader title="Settings" />
       <Page>
+        <ProSection />
         <UnitsSection />
         <FavouritesSection />
+        <WidgetsSection />
         <SafetySection />
+        <LegalSection />
         <CreditsSection />
       </Page>
     </Screen>

@@ -1,1 +1,4 @@
-export { ArScreen as default } from '../../ar/ArScreen';
+import { ArScreen } from '../../ar/ArScreen';
+import { requirePro } from '../../pro/ProGate';
+
+export default requirePro('ar', ArScreen);

@@ -1,1 +1,4 @@
-export { IncidentsScreen as default } from '../../incidents/IncidentsScreen';
+import { IncidentsScreen } from '../../incidents/IncidentsScreen';
+import { requirePro } from '../../pro/ProGate';
+
+export default requirePro('incidents', IncidentsScreen);

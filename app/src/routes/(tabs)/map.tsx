@@ -1,2 +1,5 @@
+import { requirePro } from '../../pro/ProGate';
+import { TrackerScreen } from '../../tracker/TrackerScreen';
+
 export { MapFailure as ErrorBoundary } from '../../tracker/MapFailure';
-export { TrackerScreen as default } from '../../tracker/TrackerScreen';
+export default requirePro('map', TrackerScreen);

@@ -1,1 +1,4 @@
-export { IncidentScreen as default } from '../../incidents/IncidentScreen';
+import { IncidentScreen } from '../../incidents/IncidentScreen';
+import { requirePro } from '../../pro/ProGate';
+
+export default requirePro('incidents', IncidentScreen);
