@@ -9,7 +9,6 @@ import Route from 'lucide-react-native/icons/route';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { Linking, StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
-import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { formatMoment } from '../ui/format-time';
 import { Icon, type Glyph } from '../ui/Icon';
@@ -18,7 +17,8 @@ import { RichTextView } from '../ui/RichTextView';
 import { Text } from '../ui/Text';
 import { isWebAddress } from '../ui/TextLink';
 import { space, usePalette } from '../ui/theme';
-import { datesOf, IMPACT_TONES, plannedWord } from './incident-words';
+import { datesOf } from './incident-words';
+import { IncidentBadges } from './IncidentBadges';
 
 const ENDINGS = {
   cleared: 'This incident has been cleared',
@@ -26,8 +26,11 @@ const ENDINGS = {
   over: 'This has ended',
 };
 
+/** The feed gives night-only and weekend-only work one period, and the real hours only in its description. */
+const PLANNED_HOURS_NOTE = 'It may apply only at certain times. See the details below.';
+
 export function IncidentDetails({ incident, now }: { incident: IncidentDetail; now: Instant }) {
-  const { title, impact, routes, operators, description, updatedAt } = incident;
+  const { title, routes, operators, description, updatedAt } = incident;
   const ending = incident.withdrawn ?? (phaseOf(incident, now) === 'over' ? 'over' : null);
   const ruled = [styles.part, styles.ruled, { borderColor: usePalette().hairline }];
   return (
@@ -35,7 +38,7 @@ export function IncidentDetails({ incident, now }: { incident: IncidentDetail; n
       <View style={styles.part}>
         {ending && <Notice glyph={CircleCheck} tone="good" title={ENDINGS[ending]} />}
         <View style={styles.tags}>
-          <Badge label={plannedWord(incident)} tone={ending ? 'muted' : IMPACT_TONES[impact]} />
+          <IncidentBadges incident={incident} hasEnded={ending !== null} />
           {updatedAt !== null && (
             <Text variant="detail" colour="muted">
               Updated {formatMoment(Date.parse(updatedAt), now)}
@@ -51,13 +54,16 @@ export function IncidentDetails({ incident, now }: { incident: IncidentDetail; n
           glyph={CalendarDays}
           name="When"
           lines={ending === 'cleared' && !incident.end ? [] : [datesOf(incident, now)]}
+          note={incident.planned && incident.kind === 'rail' && !ending ? PLANNED_HOURS_NOTE : undefined}
         />
         <Fact glyph={Route} name="Routes affected" lines={routes} />
         <Fact glyph={TrainFront} name="Operators" lines={operators.length > 0 ? [operators.join(', ')] : []} />
-        <View style={styles.links}>
-          <LinkButton label="Open enquiry page" glyph={ExternalLink} url={incident.pageUrl} />
-          <LinkButton label="Open map" glyph={MapIcon} url={incident.mapUrl} />
-        </View>
+        {(incident.pageUrl !== null || incident.mapUrl !== null) && (
+          <View style={styles.links}>
+            <LinkButton label="Open enquiry page" glyph={ExternalLink} url={incident.pageUrl} />
+            <LinkButton label="Open map" glyph={MapIcon} url={incident.mapUrl} />
+          </View>
+        )}
       </View>
       {description.length > 0 && (
         <View style={ruled}>
@@ -68,7 +74,7 @@ export function IncidentDetails({ incident, now }: { incident: IncidentDetail; n
   );
 }
 
-function Fact({ glyph, name, lines }: { glyph: Glyph; name: string; lines: string[] }) {
+function Fact({ glyph, name, lines, note }: { glyph: Glyph; name: string; lines: string[]; note?: string }) {
   if (lines.length === 0) return null;
   return (
     <View style={styles.fact}>
@@ -80,6 +86,11 @@ function Fact({ glyph, name, lines }: { glyph: Glyph; name: string; lines: strin
         {lines.map((line, index) => (
           <Text key={index}>{line}</Text>
         ))}
+        {note && (
+          <Text variant="detail" colour="muted">
+            {note}
+          </Text>
+        )}
       </View>
     </View>
   );

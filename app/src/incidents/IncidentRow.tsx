@@ -3,13 +3,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { dotted, spoken } from '../ui/phrases';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
-import { IMPACT_TONES, plannedWord } from './incident-words';
+import { getBadges } from './incident-words';
+import { IncidentBadges } from './IncidentBadges';
 import { openIncident } from './open-incident';
 
 interface Props {
@@ -20,27 +20,28 @@ interface Props {
 }
 
 export const IncidentRow = memo(function IncidentRow({ incident, dates, yours }: Props) {
-  const { id, kind, title, summary, routes, impact } = incident;
-  const label = spoken(title, plannedWord(incident), dates, yours && `may affect ${yours}`);
+  const { id, kind, title, summary, routes } = incident;
+  const badgeLabels = getBadges(incident).map((badge) => badge.label);
+  const label = spoken(title, ...badgeLabels, dates, yours && `may affect ${yours}`);
   return (
     <ListRow label={label} onPress={() => openIncident(id)}>
       <View style={styles.words}>
         <View style={[styles.line, styles.wrapping]}>
-          <Badge label={plannedWord(incident)} tone={IMPACT_TONES[impact]} />
+          <IncidentBadges incident={incident} />
           <Text variant="detail" colour="muted">
             {dates}
           </Text>
         </View>
         <Text variant="strong">{title}</Text>
         {summary !== '' && (
-          <Text variant="detail" colour="muted" numberOfLines={2}>
+          <Text variant="detail" colour="muted" testID="preview" numberOfLines={2}>
             {summary}
           </Text>
         )}
         {kind === 'rail' && routes.length > 0 && (
           <View style={styles.line}>
             <Icon glyph={Route} colour="muted" size={14} />
-            <Text variant="detail" colour="muted" numberOfLines={1} style={styles.rest}>
+            <Text variant="detail" colour="muted" testID="preview" numberOfLines={1} style={styles.rest}>
               {dotted(...routes)}
             </Text>
           </View>

@@ -1,4 +1,4 @@
-import { RECENT_LIST_MS, type IncidentDetail } from '@train-times/core/api/incidents';
+import { incidentDetail, RECENT_LIST_MS } from '@train-times/core/api/incidents';
 import { router, useLocalSearchParams } from 'expo-router';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { observer } from 'mobx-react-lite';
@@ -20,12 +20,12 @@ import { useListedIncident } from './use-listed-incident';
 
 export const IncidentScreen = observer(function IncidentScreen() {
   const id = String(useLocalSearchParams().id);
-  const live = useLiveAnswer<IncidentDetail>(`/incidents/${encodeURIComponent(id)}`);
+  const live = useLiveAnswer(`/incidents/${encodeURIComponent(id)}`, incidentDetail);
   const listed = useListedIncident(id);
   const now = useNow();
   const freshness = freshnessOf(live, now, RECENT_LIST_MS);
   const hasFailed = freshness === 'offline' || freshness === 'stale';
-  const isGone = live.failure?.status === 404 || (live.answer !== null && live.answer.id !== id);
+  const isGone = live.failure?.status === 404;
   const incident = isGone ? null : (live.answer ?? listed);
 
   function body() {

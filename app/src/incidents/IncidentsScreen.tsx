@@ -26,7 +26,7 @@ export const IncidentsScreen = observer(function IncidentsScreen() {
   const [store] = useState(() => new IncidentsStore(model));
   useWatch(store);
   const now = useNow();
-  const freshness = freshnessOf(store, now, RECENT_LIST_MS);
+  const freshness = freshnessOf(store.current, now, RECENT_LIST_MS);
   const hasFailed = freshness === 'offline' || freshness === 'stale';
   const refresh = () => store.refresh();
   const { answer } = store;

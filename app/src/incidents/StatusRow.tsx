@@ -1,4 +1,5 @@
 import type { LineStatus, ServiceStatus } from '@train-times/core/api/incidents';
+import { IMPACT_TONES } from '@train-times/core/incidents/impact-tones';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../ui/Icon';
@@ -6,7 +7,7 @@ import { ListRow } from '../ui/ListRow';
 import { spoken } from '../ui/phrases';
 import { Text } from '../ui/Text';
 import { LineBar } from '../underground/LineBar';
-import { IMPACT_TONES, sentenceCase } from './incident-words';
+import { sentenceCase } from './incident-words';
 import { openIncident } from './open-incident';
 
 interface Props {
@@ -31,7 +32,7 @@ export function StatusRow({ service, onSearch }: Props) {
           {status}
         </Text>
         {reasons.map((reason) => (
-          <Text key={reason} variant="detail" colour="muted" numberOfLines={3}>
+          <Text key={reason} variant="detail" colour="muted" testID="preview" numberOfLines={3}>
             {reason}
           </Text>
         ))}

@@ -4,23 +4,33 @@ import type { StationDirectory } from '@train-times/core/stations/station-direct
 
 type Searchable = Incident | ServiceStatus;
 
-/** Made on the first keystroke, and kept for as long as the answer is. */
-const wordsBySubject = new WeakMap<Searchable, string>();
+/** Filled on the first keystroke, and released with the answer. */
+const searchTextCache = new WeakMap<Searchable, string>();
 
-function phrasesOf(subject: Searchable, stations: StationDirectory): string[] {
-  if ('status' in subject) return [subject.name, subject.status, 'colour' in subject ? 'Underground tube line' : ''];
-  const { title, summary, routes, operators, stationIds } = subject;
+function listPhrases(item: Searchable, stations: StationDirectory): string[] {
+  if ('status' in item) return [item.name, item.status, 'colour' in item ? 'Underground tube line' : ''];
+  const { title, summary, routes, operators, stationIds } = item;
   const stationNames = stationIds.flatMap((id) => stations.find(id)?.name ?? []);
   return [title, summary, ...routes, ...operators, ...stationIds, ...stationNames];
 }
 
-/** Something matches when each typed word begins one of its own, or of the stations that it affects. */
-export function searchFor(text: string, stations: StationDirectory): (subject: Searchable) => boolean {
-  const typed = plain(text).match(/\S+/g) ?? [];
-  const wordsOf = (subject: Searchable) => {
-    const words = wordsBySubject.get(subject) ?? plain(` ${phrasesOf(subject, stations).join(' ')}`);
-    wordsBySubject.set(subject, words);
-    return words;
-  };
-  return (subject) => typed.every((word) => wordsOf(subject).includes(` ${word}`));
+function getSearchText(item: Searchable, stations: StationDirectory): string {
+  const text = searchTextCache.get(item) ?? plain(` ${listPhrases(item, stations).join(' ')}`);
+  searchTextCache.set(item, text);
+  return text;
+}
+
+/**
+ * An item matches when each word of `query` is a prefix of a word in its text or its stations' names. An operator's
+ * full name also matches the incidents that its status links to, since the two feeds name some operators differently.
+ */
+export function createMatcher(
+  query: string,
+  stations: StationDirectory,
+  operators: readonly ServiceStatus[],
+): (item: Searchable) => boolean {
+  const prefixes = (plain(query).match(/\S+/g) ?? []).map((word) => ` ${word}`);
+  const linkedIds = operators.find(({ name }) => plain(name) === plain(query))?.incidentIds ?? [];
+  return (item) =>
+    linkedIds.includes(item.id) || prefixes.every((prefix) => getSearchText(item, stations).includes(prefix));
 }

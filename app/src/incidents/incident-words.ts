@@ -1,9 +1,7 @@
-import type { Impact, Incident } from '@train-times/core/api/incidents';
+import type { Incident } from '@train-times/core/api/incidents';
 import { DAY_MS, type Instant } from '@train-times/core/time/instant';
 import { railClock, railDate } from '@train-times/core/time/rail-time';
 import type { Tone } from '../ui/theme';
-
-export const IMPACT_TONES: Record<Impact, Tone> = { severe: 'bad', minor: 'warning', notice: 'muted', none: 'good' };
 
 const NEAR_DAYS: Record<number, string> = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 /** Further off than this, a date needs its year. */
@@ -38,4 +36,8 @@ export function datesOf({ start, end }: Incident, now: Instant): string {
   return capitalised(from === to ? from : `${from} to ${to}`);
 }
 
-export const plannedWord = ({ planned }: Incident): string => (planned ? 'Planned' : 'Unplanned');
+/** A severe incident gets a second badge, so that severity never depends on colour alone. */
+export function getBadges({ planned, impact }: Incident): { label: string; tone: Tone }[] {
+  const kindBadge = { label: planned ? 'Planned' : 'Unplanned', tone: planned ? 'muted' : 'warning' } as const;
+  return impact === 'severe' ? [{ label: 'Major', tone: 'bad' }, kindBadge] : [kindBadge];
+}

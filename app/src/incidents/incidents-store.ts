@@ -1,27 +1,32 @@
-import type { IncidentsAnswer, UpcomingAnswer } from '@train-times/core/api/incidents';
+import {
+  incidentsAnswer,
+  upcomingAnswer,
+  type IncidentsAnswer,
+  type UpcomingAnswer,
+} from '@train-times/core/api/incidents';
 import type { Station } from '@train-times/core/api/stations';
 import type { Instant } from '@train-times/core/time/instant';
 import { makeAutoObservable, reaction } from 'mobx';
 import type { AppModel } from '../model/app-model';
-import { LiveAnswer } from '../model/live-answer';
+import { createRequest, LiveAnswer } from '../model/live-answer';
 import type { StoredValue } from '../model/stored-value';
-import { searchFor } from './incident-search';
+import { createMatcher } from './incident-search';
 import { CURRENT_PATH, savedIncidents, UPCOMING_PATH } from './lists';
 import { sectionsOf, type Filter, type Section } from './sections';
 
 export class IncidentsStore {
   filter: Filter = 'all';
   searchText = '';
+  readonly current: LiveAnswer<IncidentsAnswer>;
   private readonly model: AppModel;
-  private readonly current: LiveAnswer<IncidentsAnswer>;
   private readonly upcoming: LiveAnswer<UpcomingAnswer>;
   private readonly stored: StoredValue<IncidentsAnswer>;
   private readonly saved: IncidentsAnswer | null;
 
   constructor(model: AppModel) {
     this.model = model;
-    this.current = new LiveAnswer(model.api, () => CURRENT_PATH);
-    this.upcoming = new LiveAnswer(model.api, () => UPCOMING_PATH);
+    this.current = new LiveAnswer(model.api, () => CURRENT_PATH, createRequest(incidentsAnswer));
+    this.upcoming = new LiveAnswer(model.api, () => UPCOMING_PATH, createRequest(upcomingAnswer));
     this.stored = savedIncidents(model.services.storage);
     this.saved = this.stored.read();
     makeAutoObservable<this, 'model' | 'saved'>(this, { model: false, saved: false, sectionsAt: false });
@@ -31,13 +36,9 @@ export class IncidentsStore {
     return this.current.answer ?? this.saved;
   }
 
-  get failure() {
-    return this.current.failure;
-  }
-
   /** The server has answered, but for some of its feeds. Each of their sections then says so for itself. */
   get isMissingAFeed(): boolean {
-    return !this.failure && this.current.answer?.stale === true;
+    return !this.current.failure && this.current.answer?.stale === true;
   }
 
   /** The board's station and destination, and the favourites. */
@@ -51,8 +52,11 @@ export class IncidentsStore {
 
   sectionsAt(now: Instant): Section[] {
     const { answer, upcoming, filter, yourStations, searchText } = this;
-    const search = searchText.trim() ? searchFor(searchText, this.model.stations.directory) : null;
-    return answer ? sectionsOf({ answer, upcoming, filter, yourStations, search, now }) : [];
+    if (!answer) return [];
+    const search = searchText.trim()
+      ? createMatcher(searchText, this.model.stations.directory, answer.operators)
+      : null;
+    return sectionsOf({ answer, upcoming, filter, yourStations, search, now });
   }
 
   search(text: string): void {

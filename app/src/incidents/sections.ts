@@ -133,7 +133,10 @@ export function sectionsOf(inputs: Inputs): Section[] {
   const { filter, yourStations, now } = inputs;
   if (filter === 'status') return statusSections(inputs);
   const incidents = found(incidentsOf(inputs), inputs);
-  if (filter === 'upcoming') return upcomingSections(incidents, inputs);
+  if (filter === 'upcoming') {
+    const staleWarning = inputs.upcoming.answer ? doubtAbout('incidents', inputs) : [];
+    return [{ title: 'Not live', entries: staleWarning }, ...upcomingSections(incidents, inputs)];
+  }
 
   const isYours = (incident: Incident) => affectsAny(incident, yourStations);
   const current = currentIncidents(incidents, now);
@@ -150,7 +153,7 @@ export function sectionsOf(inputs: Inputs): Section[] {
     yourSection(yours, inputs),
     railSection(unplanned, yours.length > 0, inputs),
     ...statusSections(inputs),
-    { title: 'Planned work under way', entries: rowsOf(planned, inputs) },
+    { title: 'Current planned work', entries: rowsOf(planned, inputs) },
     ...upcomingSections(incidents, inputs),
   ];
 }
