@@ -21,6 +21,7 @@ export type RowSource = Pick<
 >;
 
 const VEHICLE_PREFIXES = { train: '', bus: 'Bus to ', ferry: 'Ferry to ' };
+const SHORT_LINE_NAMES: Record<string, string> = { 'hammersmith-city': 'H&C', 'waterloo-city': 'W&C' };
 
 /** The end of the minute of departure. A "Delayed" train has no such minute, so it gets an hour more. */
 function getExpiry({ expected, expectedAt, scheduledAt }: RowSource, listedAt: Instant): Instant {
@@ -31,8 +32,8 @@ function getExpiry({ expected, expectedAt, scheduledAt }: RowSource, listedAt: I
 
 function getRowStatus(departure: RowSource): ReturnType<typeof getExpectedStatus> {
   if (!departure.underground) return getExpectedStatus(departure);
-  const { lineName } = departure.underground;
-  return { tone: 'muted', words: lineName, spokenWords: `${lineName} line` };
+  const { lineId, lineName } = departure.underground;
+  return { tone: 'muted', words: SHORT_LINE_NAMES[lineId] ?? lineName, spokenWords: `${lineName} line` };
 }
 
 function describeService({ scheduled, vehicle, underground }: RowSource, destination: string): string {

@@ -5,7 +5,7 @@ const MIN_LARGE_HEIGHT_DP = 320;
 
 /** The minimum height of one row, and the maximum height of everything else, with Android's font padding. */
 const HEIGHTS_DP: Record<WidgetSize, { row: number; other: number }> = {
-  small: { row: 34, other: 72 },
+  small: { row: 33, other: 70 },
   medium: { row: 19, other: 54 },
   large: { row: 19, other: 242 },
 };

@@ -40,19 +40,31 @@ export function WideRow({ toolkit, row }: RowProps) {
   );
 }
 
-/** Two lines, so that the destination has the small widget's whole width. */
+/** Two lines, grouped by a bar in the colour of the status or the Underground line. */
 export function NarrowRow({ toolkit, row }: RowProps) {
-  const { Box, Label, palette } = toolkit;
+  const { Box, Label, palette, scheme } = toolkit;
   const headline = getHeadlineStyle({ toolkit, row });
+  const barColour = row.lineId === null ? palette[row.tone] : lineColour(row.lineId, scheme);
   return (
-    <Box width="fill">
-      <Box isRow width="fill" gap={3}>
-        <Label text={row.time} fontSize={13} width={39} isBold {...headline} />
-        {row.lineId !== null && <LineMark toolkit={toolkit} lineId={row.lineId} />}
-        <Label text={row.status} fontSize={11} width="flex" isBold colour={palette[row.tone]} />
-        <PlatformBadge toolkit={toolkit} row={row} />
+    <Box isRow width="fill" gap={5}>
+      <Box width={3} height={24} borderRadius={1.5} background={barColour} />
+      <Box width="flex">
+        <Box isRow width="fill" gap={3}>
+          <Label text={row.time} fontSize={13} width={39} isBold {...headline} />
+          <Label text={row.status} fontSize={11} width="flex" isBold colour={palette[row.tone]} />
+        </Box>
+        <Box isRow width="fill" gap={3}>
+          <Label text={row.destination} fontSize={11} width="flex" {...headline} />
+          {row.platform !== null && (
+            <Label
+              text={`P${row.platform}`}
+              fontSize={11}
+              isBold
+              colour={row.isPlatformChanged ? palette.warning : palette.ink}
+            />
+          )}
+        </Box>
       </Box>
-      <Label text={row.destination} fontSize={11} width="fill" {...headline} />
     </Box>
   );
 }

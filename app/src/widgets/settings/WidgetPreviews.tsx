@@ -1,5 +1,5 @@
 import type { Station } from '@train-times/core/api/stations';
-import type { WidgetBoard } from '@train-times/core/api/widget';
+import { widgetBoard } from '@train-times/core/api/widget';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -27,7 +27,7 @@ export const WidgetPreviews = observer(function WidgetPreviews({ stations }: { s
   const toolkit = createToolkit(previewPrimitives, useScheme());
   const [selectedId, setSelectedId] = useState<string>();
   const station = getSelectedStation(stations, selectedId)!;
-  const live = useLiveAnswer<WidgetBoard>(getWidgetPath(station.id));
+  const live = useLiveAnswer(getWidgetPath(station.id), widgetBoard);
   const [isRefreshing, refreshBoard] = usePending(() => live.refresh());
 
   function getRefreshState(): RefreshState {

@@ -5,6 +5,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { observer } from 'mobx-react-lite';
 import { Platform, StyleSheet } from 'react-native';
 import { useAppModel } from '../../model/app-model';
+import { ProOnly } from '../../pro/ProOnly';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { FeedCredit } from '../../ui/FeedCredit';
@@ -54,17 +55,19 @@ export const WidgetsScreen = observer(function WidgetsScreen() {
     <Screen>
       <ScreenHeader title="Widgets" />
       <Page>
-        {defaultStation ? (
-          <WidgetSettings stations={stations} defaultStation={defaultStation} />
-        ) : (
-          <EmptyState
-            glyph={LayoutGrid}
-            title="Your next trains, at a glance"
-            advice="Choose the station whose departures you want on your home screen."
-          >
-            <Button label="Choose a station" onPress={openStationPicker} />
-          </EmptyState>
-        )}
+        <ProOnly feature="widgets">
+          {defaultStation ? (
+            <WidgetSettings stations={stations} defaultStation={defaultStation} />
+          ) : (
+            <EmptyState
+              glyph={LayoutGrid}
+              title="Your next trains, at a glance"
+              advice="Choose the station whose departures you want on your home screen."
+            >
+              <Button label="Choose a station" onPress={openStationPicker} />
+            </EmptyState>
+          )}
+        </ProOnly>
       </Page>
     </Screen>
   );

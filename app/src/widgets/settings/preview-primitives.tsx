@@ -42,7 +42,7 @@ function Label({ text, fontSize, colour, width, isBold, isStruckThrough, maxLine
       numberOfLines={maxLineCount}
       allowFontScaling={false}
       style={[
-        { fontSize, lineHeight: fontSize + 3, color: colour },
+        { fontSize, lineHeight: Math.round(fontSize * 1.18), color: colour },
         getLengthStyle('width', width),
         maxLineCount > 1 && styles.centredText,
         isStruckThrough && styles.struckThrough,
