@@ -33,6 +33,7 @@ export class Recording implements PushPortFeed {
   tooLate = 0;
   private readonly files: Record<Kind, DailyFile[]> = { reference: [], timetable: [], messages: [] };
   private readonly at: Instant;
+  private listingCount = 0;
   private readonly filesRead = Promise.withResolvers<undefined>();
   private readonly batches = this.readBatches();
   private readonly played = Promise.withResolvers<undefined>();
@@ -51,13 +52,9 @@ export class Recording implements PushPortFeed {
     const { reference, timetable } = this.files;
     // An empty timetable made after `at` is current, and makes up for any gap in the sequence.
     const id = toIso(this.at + DAY_MS).replace(/\D/g, '');
-    const last: DailyFile = {
-      name: 'the last timetable',
-      read: () => {
-        this.filesRead.resolve(undefined);
-        return [`<PportTimetable timetableID="${id.slice(0, 14)}"/>`];
-      },
-    };
+    const last = standIn('the last timetable', `<PportTimetable timetableID="${id.slice(0, 14)}"/>`);
+    // The server lists the files again only after it has loaded them all and logged any failure.
+    if (++this.listingCount > 1) this.filesRead.resolve(undefined);
     return Promise.resolve([standIn('the first reference', '<PportTimetableRef/>'), ...reference, ...timetable, last]);
   }
 
