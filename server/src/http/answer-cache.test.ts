@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 import { AnswerCache } from './answer-cache.ts';
 
 /** A route whose answer says when it was made, on a source that the test controls. */
-function setUp(revision) {
+function setUp(revision, isSaturated = false) {
   const source = { now: 0, value: 'first', revision, reads: 0 };
-  const answers = new AnswerCache({ now: () => source.now });
+  const answers = new AnswerCache({ now: () => source.now }, () => isSaturated);
   const server = Fastify().get('/:key', ({ params }, reply) =>
     answers.send(reply, {
       key: params.key,
@@ -45,10 +45,16 @@ test('a clock that is set back does not keep an answer', async () => {
   expect(await askAt(0)).toMatchObject({ madeAt: 0 });
 });
 
-test('a busy server makes answers last longer, but not past news', async () => {
-  const { source, askAt } = setUp(1);
-  for (let key = 0; key < 500; key++) await askAt(0, key);
-  expect(await askAt(10_000, 0)).toMatchObject({ madeAt: 0 });
-  Object.assign(source, { value: 'second', revision: 2 });
-  expect(await askAt(11_000, 0)).toMatchObject({ value: 'second' });
-});
+test.each([
+  { isSaturated: false, elapsedMs: 1000, expected: 'second' },
+  { isSaturated: true, elapsedMs: 29_000, expected: 'first' },
+  { isSaturated: true, elapsedMs: 30_000, expected: 'second' },
+])(
+  'with 500 entries, saturated: $isSaturated, serves the $expected value after $elapsedMs ms',
+  async ({ isSaturated, elapsedMs, expected }) => {
+    const { source, askAt } = setUp(1, isSaturated);
+    for (let key = 0; key < 500; key++) await askAt(0, key);
+    Object.assign(source, { value: 'second', revision: 2 });
+    expect(await askAt(elapsedMs, 0)).toMatchObject({ value: expected });
+  },
+);

@@ -5,14 +5,15 @@ import { LRUCache } from 'lru-cache';
 import { isDeepStrictEqual } from 'node:util';
 import type { Sourced } from '../railway/source.ts';
 import { PreparedAnswer } from './prepared-answer.ts';
+import { createSaturationCheck } from './saturation.ts';
 
 const MAX_BYTES = 64 * 1024 * 1024;
 /** Counted for each answer besides its JSON, so that a flood of tiny ones is bounded too. */
 const OVERHEAD_BYTES = 2048;
 /** How long an answer is sent without asking its source whether anything has changed. */
 const UNCHECKED_MS = SECOND_MS;
-/** With this many answers in use, each is made to last while its data is unchanged, whatever its recipe prefers. */
-const BUSY = { answers: 500, reuseMs: 15 * SECOND_MS };
+/** Load shedding: a saturated server with this many entries revalidates each one less often, instead of queueing. */
+const OVERLOAD = { minEntryCount: 500, uncheckedMs: 30 * SECOND_MS };
 /** Phones always ask, conditionally. A CDN may answer them for a few seconds. */
 const CACHE_CONTROL = 'public, max-age=0, s-maxage=5';
 
@@ -49,6 +50,7 @@ function prepare(body: object, source: Sourced<unknown>): PreparedAnswer {
 /** Keeps the bytes of recent feed answers, so that most requests cost one look-up. */
 export class AnswerCache {
   private readonly clock: Clock;
+  private readonly isSaturated: () => boolean;
   private readonly renewals = new Map<string, Promise<PreparedAnswer>>();
   private readonly entries = new LRUCache<string, Entry>({
     maxSize: MAX_BYTES,
@@ -59,8 +61,9 @@ export class AnswerCache {
     ttlResolution: SECOND_MS,
   });
 
-  constructor(clock: Clock) {
+  constructor(clock: Clock, isSaturated = createSaturationCheck()) {
     this.clock = clock;
+    this.isSaturated = isSaturated;
   }
 
   async send<T>(reply: FastifyReply, recipe: Recipe<T>): Promise<void> {
@@ -74,14 +77,15 @@ export class AnswerCache {
     if (!entry || entry.source.stale) return null;
     const now = this.clock.now();
     if (isWithin(UNCHECKED_MS, entry.checkedAt, now)) return entry.answer;
-    if (entry.revision === null || entry.revision !== revision?.() || !this.isReusable(entry, reuseMs, now))
+    if (this.isOverloaded() && isWithin(OVERLOAD.uncheckedMs, entry.checkedAt, now)) return entry.answer;
+    if (entry.revision === null || entry.revision !== revision?.() || !isWithin(reuseMs, entry.madeAt, now))
       return null;
     entry.checkedAt = now;
     return entry.answer;
   }
 
-  private isReusable({ madeAt }: Entry, reuseMs: number, now: Instant): boolean {
-    return isWithin(this.entries.size < BUSY.answers ? reuseMs : Math.max(reuseMs, BUSY.reuseMs), madeAt, now);
+  private isOverloaded(): boolean {
+    return this.entries.size >= OVERLOAD.minEntryCount && this.isSaturated();
   }
 
   private shareRenewal<T>(recipe: Recipe<T>): Promise<PreparedAnswer> {
@@ -96,7 +100,7 @@ export class AnswerCache {
     const source = await read();
     const now = this.clock.now();
     const old = this.entries.get(key);
-    const isReusable = old && this.isReusable(old, reuseMs, now) && old.source.stale === source.stale;
+    const isReusable = old && isWithin(reuseMs, old.madeAt, now) && old.source.stale === source.stale;
     // Runs never change, so the comparison stops at each one that is the same object.
     if (isReusable && isDeepStrictEqual(old.source.value, source.value)) {
       old.checkedAt = now;
