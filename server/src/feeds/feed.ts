@@ -6,7 +6,8 @@ import { FeedUnavailable } from './feed-unavailable.ts';
 
 export const FEED_TIMEOUT_MS = 8 * SECOND_MS;
 export const NO_ANSWER_IN_TIME = 'the feed did not answer in time';
-const MAX_ANSWER_BYTES = 16 * 1024 * 1024;
+/** Parsed JSON can take 30 times the memory of its text. */
+const DEFAULT_MAX_RESPONSE_BYTES = 4 * 1024 * 1024;
 // The Marketplace refuses some libraries' default agents, even with a good key.
 const USER_AGENT = 'TrainTimes/1.0';
 
@@ -23,12 +24,12 @@ export interface FeedRequest {
   readonly explainRefusal?: (status: number, body: string) => string | null;
 }
 
-async function readText(response: Response): Promise<string> {
+async function readText(response: Response, maxBytes = DEFAULT_MAX_RESPONSE_BYTES): Promise<string> {
   const chunks: Uint8Array[] = [];
   let bytes = 0;
   for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
     bytes += chunk.length;
-    if (bytes > MAX_ANSWER_BYTES) throw new FeedUnavailable("the feed's answer was too large");
+    if (bytes > maxBytes) throw new FeedUnavailable("the feed's answer was too large");
     chunks.push(chunk);
   }
   return new TextDecoder().decode(Buffer.concat(chunks));
@@ -52,10 +53,12 @@ export class Feed {
   readonly url: string;
   private readonly clock: Clock;
   private readonly log: Logger;
+  private readonly maxResponseBytes: number;
   private answeredAt: Instant | null = null;
   private problem: string | null = null;
 
-  constructor({ key, url }: FeedSettings, clock: Clock, log: Logger) {
+  constructor({ key, url }: FeedSettings, clock: Clock, log: Logger, maxResponseBytes = DEFAULT_MAX_RESPONSE_BYTES) {
+    this.maxResponseBytes = maxResponseBytes;
     this.key = key;
     this.url = url;
     this.clock = clock;
@@ -97,7 +100,7 @@ export class Feed {
       // Following a redirect would hand the key to another host.
       const response = await fetch(url, { method, headers: named, body, signal, redirect: 'manual' });
       if (!response.ok) throw await refusalOf(response, request);
-      return await readText(response);
+      return await readText(response, this.maxResponseBytes);
     } catch (error) {
       throw explain(error, signal.aborted ? NO_ANSWER_IN_TIME : 'the connection to the feed failed');
     }

@@ -9,8 +9,12 @@ export type Feeds = Readonly<Record<FeedName, Feed | null>>;
 
 export const FEED_OFF: FeedHealth = { state: 'off', ageSeconds: null, problem: null };
 
+/** Overrides of the default limit. The incidents file is about 2 MB on an ordinary day. */
+const MAX_RESPONSE_BYTES: Partial<Record<FeedName, number>> = { RAIL_INCIDENTS: 16 * 1024 * 1024 };
+
 export function openFeeds(settings: Settings['feeds'], clock: Clock, log: Logger): Feeds {
-  const open = (name: FeedName) => settings[name] && new Feed(settings[name], clock, log.child({ feed: name }));
+  const open = (name: FeedName) =>
+    settings[name] && new Feed(settings[name], clock, log.child({ feed: name }), MAX_RESPONSE_BYTES[name]);
   return Object.fromEntries(FEED_NAMES.map((name) => [name, open(name)])) as Feeds;
 }
 

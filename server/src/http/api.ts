@@ -60,6 +60,12 @@ export async function createApi(settings: Settings, clock: Clock, log: FastifyBa
     done();
   });
 
+  // Otherwise a connection whose request was in flight stays open, and delays shutdown, for the whole keep-alive timeout.
+  api.addHook('preClose', (done) => {
+    api.server.keepAliveTimeout = 1;
+    done();
+  });
+
   await api.register(cors, {
     exposedHeaders: `Date,Age,ETag,Retry-After,${GENERATED_AT_HEADER}`,
     maxAge: DAY_MS / SECOND_MS,
