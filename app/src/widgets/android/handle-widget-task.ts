@@ -15,8 +15,9 @@ async function refreshEntitlement(store: WidgetStore, api: Api, storage: TextSto
   const snapshot = store.getSnapshot();
   if (!snapshot) return;
   const entitlement = new EntitlementStore(api, storage, snapshot.installId);
+  const cached = entitlement.current;
   await entitlement.refresh();
-  if (entitlement.current) store.setEntitlement(entitlement.current);
+  if (entitlement.current !== cached) store.setEntitlement(entitlement.current);
 }
 
 /** Handles one event for one widget: draws from the cache at once, then fetches and draws again. */

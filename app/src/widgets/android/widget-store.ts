@@ -17,8 +17,10 @@ type WidgetState = z.infer<typeof schema>;
 
 const EMPTY_STATE: WidgetState = { snapshot: null, stationIdByWidgetId: {}, boardByStationId: {} };
 
-const isNewer = (board: WidgetBoard, other: WidgetBoard | null) =>
-  !other || Date.parse(board.generatedAt) > Date.parse(other.generatedAt);
+/** Compares two ISO instants, of which a missing one is the earlier. */
+function isLater(instant: string | undefined, other: string | undefined): boolean {
+  return instant !== undefined && (other === undefined || Date.parse(instant) > Date.parse(other));
+}
 
 /** The Android widgets' persistent state. Every call reads storage again, because headless tasks can overlap. */
 export class WidgetStore {
@@ -34,7 +36,10 @@ export class WidgetStore {
     return this.readState().snapshot;
   }
 
-  /** Drops the boards of unlisted stations. A new default station also resets every widget's swap. */
+  /**
+   * Keeps a cached board or entitlement that is newer than the one in `snapshot`, and drops the boards of unlisted
+   * stations. A new default station resets every widget's swap.
+   */
   setSnapshot(snapshot: WidgetSnapshot): void {
     const previous = this.readState();
     const stationIds = snapshot.stations.map(({ id }) => id);
@@ -42,11 +47,13 @@ export class WidgetStore {
     const listedBoards = Object.entries(previous.boardByStationId).filter(([id]) => stationIds.includes(id));
     const boardByStationId = Object.fromEntries(listedBoards);
     const { board } = snapshot;
-    if (board && isNewer(board, boardByStationId[board.stationId]?.board ?? null)) {
+    if (board && isLater(board.generatedAt, boardByStationId[board.stationId]?.board?.generatedAt)) {
       boardByStationId[board.stationId] = { board, hasRefreshFailed: false };
     }
     const stationIdByWidgetId = hasSameDefault ? previous.stationIdByWidgetId : {};
-    this.updateState({ snapshot, stationIdByWidgetId, boardByStationId });
+    const cached = previous.snapshot?.entitlement ?? null;
+    const entitlement = isLater(cached?.checkedAt, snapshot.entitlement?.checkedAt) ? cached : snapshot.entitlement;
+    this.updateState({ snapshot: { ...snapshot, entitlement }, stationIdByWidgetId, boardByStationId });
   }
 
   setEntitlement(entitlement: WidgetSnapshot['entitlement']): void {

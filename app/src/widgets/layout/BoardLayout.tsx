@@ -53,7 +53,7 @@ function NarrowLayout(props: Props) {
         <Label text={stationName} fontSize={12} width="fill" isBold colour={palette.muted} />
       </Box>
       <RowList {...props} />
-      <Box isRow width="fill" paddingLeft={EDGE_PADDING} paddingRight={2}>
+      <Box isRow width="fill" paddingLeft={EDGE_PADDING}>
         <Box width="flex">
           <Label text={freshness.label} fontSize={11} colour={palette[freshness.tone]} />
           <Label text={freshness.dataTime} fontSize={11} colour={palette[freshness.tone]} />

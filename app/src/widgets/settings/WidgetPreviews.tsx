@@ -50,7 +50,7 @@ export const WidgetPreviews = observer(function WidgetPreviews({ stations }: { s
       <View style={[styles.list, { backgroundColor: toolkit.palette.well }]}>
         {PREVIEWS.map(({ size, title, maxWidth, height }) => (
           <View key={size} role="group" aria-label={`${title} widget`} style={[styles.preview, { maxWidth }]}>
-            <View style={[styles.frame, { height, backgroundColor: toolkit.palette.raised }]}>
+            <View testID="preview" style={[styles.frame, { height, backgroundColor: toolkit.palette.raised }]}>
               <BoardLayout toolkit={toolkit} content={content} size={size} rowCount={ROW_COUNTS[size]} />
             </View>
             <Text variant="tag" colour="muted" style={styles.caption}>
