@@ -1,4 +1,5 @@
 import { MINUTE_MS, type Clock } from '@train-times/core/time/instant';
+import { parseFeedJson } from '../feed-json.ts';
 import { FeedUnavailable } from '../feed-unavailable.ts';
 import type { Feed, FeedRequest } from '../feed.ts';
 
@@ -26,7 +27,7 @@ export class TflTransport {
   async get<T>({ path, query }: Pick<FeedRequest, 'path' | 'query'>, read: (json: unknown) => T): Promise<T> {
     this.spendCall();
     const request = { path, query: { ...query, app_key: this.feed.key }, explainRefusal };
-    return this.feed.request(request, (text) => read(JSON.parse(text)));
+    return this.feed.request(request, (text) => read(parseFeedJson(text)));
   }
 
   private spendCall(): void {
