@@ -1,6 +1,6 @@
 import type { Call } from '@train-times/core/railway/run';
 import { isReported } from '@train-times/core/railway/timings';
-import { MINUTE_MS } from '@train-times/core/time/instant';
+import { MINUTE_MS, type Clock, type Instant } from '@train-times/core/time/instant';
 import { LRUCache } from 'lru-cache';
 import { unpack, type PackedTrain } from './packed-train.ts';
 import type { Reference } from './reference.ts';
@@ -8,27 +8,39 @@ import { firstCallOf, serviceOf, type Service } from './service.ts';
 import { shown, type ShownTrain } from './shown.ts';
 import type { StreamState } from './state.ts';
 
-interface Made {
+interface CacheEntry {
   readonly service: Service | null;
   readonly reference: Reference;
   /** The train and those that it meets, as they were, by rid. */
   readonly sources: [string, PackedTrain | undefined][];
 }
 
-/** Makes services on demand. For some minutes it gives the same one, unless there is news of what it was made from. */
+const MAX_CACHED_SERVICES = 100_000;
+const IDLE_TTL_MS = 5 * MINUTE_MS;
+const PURGE_INTERVAL_MS = MINUTE_MS;
+
+/** Builds services on demand, and caches each until one of its source trains changes or it has been idle too long. */
 export class Services {
   private readonly state: StreamState;
-  private readonly made = new LRUCache<string, Made>({ ttl: 5 * MINUTE_MS, ttlAutopurge: true });
+  private readonly clock: Clock;
+  private readonly cache: LRUCache<string, CacheEntry>;
+  private purgedAt: Instant = 0;
 
-  constructor(state: StreamState) {
+  constructor(state: StreamState, clock: Clock) {
     this.state = state;
+    this.clock = clock;
+    this.cache = new LRUCache({ max: MAX_CACHED_SERVICES, ttl: IDLE_TTL_MS, updateAgeOnGet: true, perf: clock });
   }
 
   /** Null for a train that is unknown or must not be shown. */
   of(rid: string): Service | null {
-    let made = this.made.get(rid);
-    if (!made || !this.isCurrent(made)) this.made.set(rid, (made = this.make(rid)));
-    return made.service;
+    let entry = this.cache.get(rid);
+    if (!entry || !this.isCurrent(entry)) {
+      this.purgeIdleServices();
+      entry = this.buildEntry(rid);
+      this.cache.set(rid, entry);
+    }
+    return entry.service;
   }
 
   /** With the details that a service does not keep. */
@@ -49,16 +61,23 @@ export class Services {
     })[0];
   }
 
-  private isCurrent({ reference, sources }: Made): boolean {
+  /** The cache's own `ttlAutopurge` would reset a timer on every read. */
+  private purgeIdleServices(): void {
+    if (this.clock.now() - this.purgedAt < PURGE_INTERVAL_MS) return;
+    this.purgedAt = this.clock.now();
+    this.cache.purgeStale();
+  }
+
+  private isCurrent({ reference, sources }: CacheEntry): boolean {
     return reference === this.state.reference && sources.every(([rid, train]) => this.state.train(rid) === train);
   }
 
-  private make(rid: string): Made {
+  private buildEntry(rid: string): CacheEntry {
     const { reference } = this.state;
-    const sources: Made['sources'] = [];
-    const find = (wanted: string) => {
-      sources.push([wanted, this.state.train(wanted)]);
-      return this.train(wanted);
+    const sources: CacheEntry['sources'] = [];
+    const find = (sourceRid: string) => {
+      sources.push([sourceRid, this.state.train(sourceRid)]);
+      return this.train(sourceRid);
     };
     const train = find(rid);
     return { service: train && serviceOf(train, find, reference), reference, sources };

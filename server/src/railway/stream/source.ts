@@ -40,7 +40,7 @@ export class StreamSource implements RailSource {
   constructor(replica: Pick<Replica, 'state' | 'shortfall'>, clock: Clock, findPlanned: FindPlannedFormation) {
     this.replica = replica;
     this.state = replica.state;
-    this.services = new Services(replica.state);
+    this.services = new Services(replica.state, clock);
     this.clock = clock;
     this.findPlanned = findPlanned;
   }
