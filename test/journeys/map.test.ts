@@ -17,14 +17,14 @@ const AT_FIRST = 'Map around Crystal Palace, 8.0 km across';
 const STALE_TRAIN = train({ NWD: -15, CYP: 15, GIP: 18 });
 
 /** The map of Crystal Palace at 10:05, from the real server on a feed with one train. */
-async function openMap(open, only, { isClockStopped = false } = {}) {
+async function openMap(open, only, { isClockStopped = false, isMotionReduced = isClockStopped } = {}) {
   const railway = await startRailway([only]);
   railway.goTo(5);
   const page = await open({
     path: 'about:blank',
     apiUrl: railway.server.url,
     preferences: { nearestMode: false, selectedStationId: 'CYP' },
-    reducedMotion: isClockStopped ? 'reduce' : 'no-preference',
+    reducedMotion: isMotionReduced ? 'reduce' : 'no-preference',
   });
   if (isClockStopped) await page.clock.setFixedTime('2027-01-07T10:05:00Z');
   await page.goto('/map');
@@ -33,8 +33,8 @@ async function openMap(open, only, { isClockStopped = false } = {}) {
   return { railway, page, map, pointOf: (place) => pointOnMap(place, view) };
 }
 
-async function openOnLandmark(open) {
-  const opened = await openMap(open, STALE_TRAIN);
+async function openOnLandmark(open, options) {
+  const opened = await openMap(open, STALE_TRAIN, options);
   return { ...opened, landmark: await opened.map.expectTrainAt(opened.pointOf(station('NWD')), 3) };
 }
 
@@ -113,6 +113,14 @@ describe('the camera', () => {
     await map.drag({ x: 100, y: 500 }, { x: 0, y: -120 }, 10);
     await expect.poll(async () => landmark.y - (await map.markers())[0]?.y).toBeGreaterThan(200);
     await recentre();
+  });
+
+  test('with reduced motion, stops where a flick ends', async ({ open }) => {
+    const { page, map, landmark } = await openOnLandmark(open, { isMotionReduced: true });
+    await map.drag({ x: 100, y: 500 }, { x: 0, y: -120 }, 10);
+    // Long enough for a glide to have moved the landmark.
+    await page.waitForTimeout(1000);
+    await map.expectTrainAt({ x: landmark.x, y: landmark.y - 120 }, 25);
   });
 
   test('zooms about a pinch', async ({ open }) => {

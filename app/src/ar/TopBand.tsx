@@ -8,13 +8,22 @@ import { palettes, space } from '../ui/theme';
 /** Dark enough for light text to be read over the brightest sky. */
 export const SHADE = `${palettes.dark.ground}CC`;
 
+/** The largest scale at which the banner fits on two lines. */
+const MAX_BANNER_SCALE = 1.6;
+
 /** The banner that no state of the view is without, under whatever else the band holds. */
 export function TopBand({ children }: { children?: ReactNode }) {
   return (
     <View style={{ backgroundColor: SHADE, paddingTop: useSafeAreaInsets().top }}>
       <StatusBar style="light" />
       {children}
-      <Text role="heading" aria-level={1} variant="detail" style={styles.banner}>
+      <Text
+        role="heading"
+        aria-level={1}
+        variant="detail"
+        maxFontSizeMultiplier={MAX_BANNER_SCALE}
+        style={styles.banner}
+      >
         Estimated positions · not all trains shown · freight never shown
       </Text>
     </View>

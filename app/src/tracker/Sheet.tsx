@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { useEscapeKey, useHeadingFocus } from '../ui/keyboard';
+import { MAX_OVERLAY_SCALE, Text } from '../ui/Text';
 import { space } from '../ui/theme';
 
 interface Props {
@@ -16,15 +17,22 @@ interface Props {
 
 /** The card at the foot of the map. */
 export function Sheet({ title, subtitle, emblem, onClose, children }: Props) {
+  useEscapeKey(onClose);
   return (
-    <Card role="region" aria-label={title} style={styles.sheet}>
+    <Card role="region" aria-label={title} onAccessibilityEscape={onClose} style={styles.sheet}>
       <View style={styles.header}>
         {emblem}
         <View aria-live="polite" style={styles.words}>
-          <Text role="heading" aria-level={2} variant="heading">
+          <Text
+            ref={useHeadingFocus()}
+            role="heading"
+            aria-level={2}
+            variant="heading"
+            maxFontSizeMultiplier={MAX_OVERLAY_SCALE}
+          >
             {title}
           </Text>
-          <Text variant="detail" colour="muted">
+          <Text variant="detail" colour="muted" maxFontSizeMultiplier={MAX_OVERLAY_SCALE}>
             {subtitle}
           </Text>
         </View>

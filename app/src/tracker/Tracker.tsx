@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { Suspense, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppModel } from '../model/app-model';
 import { useWatch } from '../model/use-watch';
 import { lazyWithSkia } from '../platform/skia/lazy-with-skia';
+import { MAX_OVERLAY_SCALE, MaxTextScale } from '../ui/Text';
 import { space } from '../ui/theme';
 import { useCamera } from './camera/use-camera';
 import { useMapColours } from './map-colours';
@@ -37,7 +38,9 @@ export default observer(function Tracker() {
       </Suspense>
       <View style={[styles.overlay, { marginTop: useSafeAreaInsets().top }]}>
         <View ref={headerRef} style={styles.panel}>
-          <MapHeader store={store} />
+          <MaxTextScale value={MAX_OVERLAY_SCALE}>
+            <MapHeader store={store} />
+          </MaxTextScale>
         </View>
         <View style={styles.instruments}>
           <View ref={scaleRef}>
@@ -48,7 +51,13 @@ export default observer(function Tracker() {
           </View>
         </View>
         <View ref={sheetRef} style={[styles.panel, styles.sheet]}>
-          {store.isListOpen ? <TrainList store={store} /> : <Selection store={store} />}
+          {store.isListOpen ? (
+            <TrainList store={store} />
+          ) : (
+            <MaxTextScale value={MAX_OVERLAY_SCALE}>
+              <Selection store={store} />
+            </MaxTextScale>
+          )}
         </View>
       </View>
     </View>
@@ -58,11 +67,13 @@ export default observer(function Tracker() {
 /** Obeys `/map?service=ID`, then drops it from the address so that the same link works a second time. */
 function useServiceLink(store: TrackerStore): void {
   const [serviceId] = [useLocalSearchParams().service].flat();
+  // `router.setParams` throws if the map mounts in the same commit as the root layout.
+  const navigation = useNavigation<{ setParams(params: object): void }>();
   useEffect(() => {
     if (!serviceId) return;
     store.track(serviceId);
-    router.setParams({ service: undefined });
-  }, [store, serviceId]);
+    navigation.setParams({ service: undefined });
+  }, [store, serviceId, navigation]);
 }
 
 const styles = StyleSheet.create({

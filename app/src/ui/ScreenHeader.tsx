@@ -3,6 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
+import { useHeadingFocus } from './keyboard';
 import { Text } from './Text';
 import { space } from './theme';
 
@@ -17,7 +18,7 @@ export function ScreenHeader({ title, children }: { title: string; children?: Re
   return (
     <View style={styles.header}>
       <IconButton label="Back" glyph={ArrowLeft} onPress={goBack} />
-      <Text role="heading" aria-level={1} variant="strong" style={styles.title}>
+      <Text ref={useHeadingFocus()} role="heading" aria-level={1} variant="strong" style={styles.title}>
         {title}
       </Text>
       {children}

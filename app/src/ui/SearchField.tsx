@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import { scaleTextStyle } from './font-scale';
+import { scaleTextStyle, useFontScale } from './font-scale';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { textStyles } from './Text';
@@ -16,8 +16,10 @@ export const UNDER_A_KEYBOARD = {
   automaticallyAdjustKeyboardInsets: true,
 } as const;
 
+const MAX_SCALE_FOR_LABEL = 1.25;
+
 interface Props {
-  /** Also the placeholder. */
+  /** Also the placeholder, unless large text would cut it off. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -35,7 +37,7 @@ export function SearchField({ label, ...input }: Props) {
         {...input}
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={useFontScale() > MAX_SCALE_FOR_LABEL ? 'Search' : label}
         placeholderTextColor={muted}
         autoCapitalize="none"
         autoComplete="off"

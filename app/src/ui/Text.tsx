@@ -1,3 +1,4 @@
+import { createContext, use, type Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { scaleTextStyle } from './font-scale';
 import { usePalette, type Colour } from './theme';
@@ -15,12 +16,26 @@ export const textStyles = StyleSheet.create({
   tag: { fontFamily: typeface.strong, fontSize: 12 },
 });
 
+type Variant = keyof typeof textStyles;
+
+/** As in the system's own styles, large text grows less than body text, so that a long word still fits on one line. */
+const MAX_SCALE_BY_VARIANT: Partial<Record<Variant, number>> = { title: 1.5, time: 1.6, heading: 1.8 };
+
+/** The limit for text over the map or the camera, which would otherwise cover the view. */
+export const MAX_OVERLAY_SCALE = 1.3;
+
+/** Limits the scale of every `Text` inside it. */
+export const MaxTextScale = createContext<number | null>(null);
+
 interface Props extends TextProps {
-  variant?: keyof typeof textStyles;
+  variant?: Variant;
   colour?: Colour;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({ variant = 'body', colour = 'ink', style, ...props }: Props) {
   const textStyle = [textStyles[variant], { color: usePalette()[colour] }, style];
-  return <NativeText {...props} style={scaleTextStyle(textStyle, props.maxFontSizeMultiplier)} />;
+  const maxScale = props.maxFontSizeMultiplier ?? use(MaxTextScale) ?? MAX_SCALE_BY_VARIANT[variant];
+  const scaledStyle = props.allowFontScaling === false ? textStyle : scaleTextStyle(textStyle, maxScale);
+  return <NativeText {...props} maxFontSizeMultiplier={maxScale} style={scaledStyle} />;
 }

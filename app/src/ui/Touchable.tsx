@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { getSpaceKeyProps } from './keyboard';
 import { TARGET_POINTS } from './theme';
 
 interface Props extends Omit<PressableProps, 'style'> {
@@ -8,11 +9,12 @@ interface Props extends Omit<PressableProps, 'style'> {
 }
 
 /** Anything that can be tapped: big enough for a thumb, labelled, and visibly pressed. */
-export function Touchable({ label, style, ...props }: Props) {
+export function Touchable({ label, role = 'button', style, ...props }: Props) {
   return (
     <Pressable
-      role="button"
+      role={role}
       aria-label={label}
+      {...getSpaceKeyProps(role)}
       {...props}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
     />

@@ -52,6 +52,14 @@ function findCutOffText() {
       if (getRange(node, index, index + word.length).getClientRects().length > 1) faults.push(`split word: ${word}`);
     }
   }
+  for (const icon of document.querySelectorAll('button:not([aria-hidden=true] *) svg')) {
+    if (isClipped(icon.getBoundingClientRect(), icon.parentElement, AXES[0]))
+      faults.push(`clipped icon: ${icon.closest('button').textContent}`);
+  }
+  for (const input of document.querySelectorAll('input:placeholder-shown:not([aria-hidden=true] *)')) {
+    const context = Object.assign(new OffscreenCanvas(1, 1).getContext('2d'), { font: getComputedStyle(input).font });
+    if (context.measureText(input.placeholder).width > input.clientWidth) faults.push(`clipped: ${input.placeholder}`);
+  }
   return faults;
 }
 

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { dotted, spoken } from '../../ui/phrases';
-import { Text } from '../../ui/Text';
+import { MAX_OVERLAY_SCALE, Text } from '../../ui/Text';
 import { radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import type { ArStore } from '../ar-store';
@@ -19,9 +19,6 @@ const ARROWS = {
   top: { glyph: ArrowUp, advice: 'Point higher', flexDirection: 'row' },
   bottom: { glyph: ArrowDown, advice: 'Point lower', flexDirection: 'row' },
 } as const;
-
-/** Two arrows share a row. The list of trains has their words at any size. */
-const LARGEST_TEXT = 1.3;
 
 /** Names the most pressing train beyond an edge, and counts the others. */
 const EdgeArrow = observer(function EdgeArrow({ store, edge }: { store: ArStore; edge: Edge }) {
@@ -38,10 +35,10 @@ const EdgeArrow = observer(function EdgeArrow({ store, edge }: { store: ArStore;
       <Card style={[styles.arrow, { flexDirection }]}>
         <Icon glyph={glyph} />
         <View style={styles.words}>
-          <Text variant="label" maxFontSizeMultiplier={LARGEST_TEXT}>
+          <Text variant="label" maxFontSizeMultiplier={MAX_OVERLAY_SCALE}>
             {first.time} {first.destination}
           </Text>
-          <Text variant="tag" colour="muted" maxFontSizeMultiplier={LARGEST_TEXT}>
+          <Text variant="tag" colour="muted" maxFontSizeMultiplier={MAX_OVERLAY_SCALE}>
             {dotted(first.distance, more)}
           </Text>
         </View>

@@ -8,7 +8,7 @@ import { useAppModel } from '../../model/app-model';
 import { Card } from '../../ui/Card';
 import { formatDistance } from '../../ui/format-distance';
 import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
+import { MAX_OVERLAY_SCALE, MaxTextScale, Text } from '../../ui/Text';
 import { palettes, radius, space, usePalette } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import type { ArStore } from '../ar-store';
@@ -52,39 +52,41 @@ export const Labels = observer(function Labels({ store, ...pinning }: Props) {
   const { fix } = store.standpoint;
   return (
     <View role="group" aria-label="In view" style={styles.layer}>
-      {store.beacons
-        .filter(({ edge }) => edge === null)
-        .map((beacon) => (
-          <Pinned
-            key={beacon.id}
-            {...pinning}
-            id={beacon.id}
-            hasLabel={beacon.hasLabel}
-            colour={palettes.dark[beacon.tone]}
-          >
-            <Touchable label={beacon.sentence} onPress={() => store.open(beacon)}>
-              <Card style={styles.beacon}>
-                <TrainLines train={beacon} />
-              </Card>
-            </Touchable>
-          </Pinned>
-        ))}
-      {store.stations.map((station) => {
-        const placing = store.outlook?.placings[station.id];
-        const isCrowdedOut = !placing?.hasLabel && station.id in pinning.measurements.labelSizes;
-        if (!fix || placing?.edge !== null || isCrowdedOut) return null;
-        return (
-          <Pinned
-            key={station.id}
-            {...pinning}
-            id={station.id}
-            hasLabel={placing.hasLabel}
-            colour={palettes.dark.ground}
-          >
-            <StationMarker station={station} distance={formatDistance(distanceMetres(fix, station), units)} />
-          </Pinned>
-        );
-      })}
+      <MaxTextScale value={MAX_OVERLAY_SCALE}>
+        {store.beacons
+          .filter(({ edge }) => edge === null)
+          .map((beacon) => (
+            <Pinned
+              key={beacon.id}
+              {...pinning}
+              id={beacon.id}
+              hasLabel={beacon.hasLabel}
+              colour={palettes.dark[beacon.tone]}
+            >
+              <Touchable label={beacon.sentence} onPress={() => store.open(beacon)}>
+                <Card style={styles.beacon}>
+                  <TrainLines train={beacon} />
+                </Card>
+              </Touchable>
+            </Pinned>
+          ))}
+        {store.stations.map((station) => {
+          const placing = store.outlook?.placings[station.id];
+          const isCrowdedOut = !placing?.hasLabel && station.id in pinning.measurements.labelSizes;
+          if (!fix || placing?.edge !== null || isCrowdedOut) return null;
+          return (
+            <Pinned
+              key={station.id}
+              {...pinning}
+              id={station.id}
+              hasLabel={placing.hasLabel}
+              colour={palettes.dark.ground}
+            >
+              <StationMarker station={station} distance={formatDistance(distanceMetres(fix, station), units)} />
+            </Pinned>
+          );
+        })}
+      </MaxTextScale>
     </View>
   );
 });

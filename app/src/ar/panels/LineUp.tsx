@@ -10,6 +10,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
+import { useEscapeKey, useHeadingFocus } from '../../ui/keyboard';
 import { Text } from '../../ui/Text';
 import { readableWidth, space } from '../../ui/theme';
 import type { Frames } from '../use-frames';
@@ -50,11 +51,12 @@ export function LineUpPanel({ lineUp: { alignment, keep }, onClose }: { lineUp: 
     keep();
     onClose();
   }
+  useEscapeKey(finish);
 
   return (
     <Card style={styles.panel}>
       <ScrollView>
-        <Text role="heading" aria-level={2} variant="strong">
+        <Text ref={useHeadingFocus()} role="heading" aria-level={2} variant="strong">
           Drag the white track onto the real rails
         </Text>
         <Text variant="detail" colour="muted">

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
+import { useEscapeKey, useHeadingFocus } from '../../ui/keyboard';
 import { Text } from '../../ui/Text';
 import { readableWidth, space } from '../../ui/theme';
 
@@ -13,10 +14,18 @@ interface Props {
 }
 
 export function Sheet({ title, onClose, children }: Props) {
+  useEscapeKey(onClose);
   return (
     <Card role="region" aria-label={title} onAccessibilityEscape={onClose} style={styles.sheet}>
       <View style={styles.head}>
-        <Text role="heading" aria-level={2} aria-live="polite" variant="heading" style={styles.title}>
+        <Text
+          ref={useHeadingFocus()}
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          variant="heading"
+          style={styles.title}
+        >
           {title}
         </Text>
         <IconButton label="Close" glyph={X} onPress={onClose} />
