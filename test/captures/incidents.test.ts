@@ -88,7 +88,7 @@ test.each([
     '2019-08-04T11:05:00Z',
     { start: '2019-08-02T22:34:00.000Z', mapUrl: expect.stringMatching(/Fitzwilliam%20030819\.pdf$/) },
   ],
-  ['push-2023-02-open.xml', '2023-02-06T10:30:00Z', { planned: false, end: null, mapUrl: null }],
+  ['push-2023-02-open.xml', '2023-02-06T10:30:00Z', { planned: true, end: null, mapUrl: null }],
   ['push-2023-09-one-line.xml', '2023-09-07T09:20:00Z', { planned: true, end: '2023-12-07T23:59:00.000Z' }],
 ])('%s parses as an item of a list', async (file, capturedAt, expected) => {
   const RAIL_INCIDENTS = `<Incidents>${readCapture(file).replace(/<\?xml.*?\?>/, '')}</Incidents>`;
