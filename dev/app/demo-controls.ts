@@ -20,11 +20,13 @@ const schema = z.object({
 });
 
 type Settings = z.infer<typeof schema>;
+type PanelPage = 'location' | 'store';
 
 /** What the dev panel sets and the stand-ins obey. */
 export class DemoControls {
   readonly settings: Settings;
-  isPanelOpen = false;
+  /** Null while the panel is closed. */
+  panelPage: PanelPage | null = null;
   private readonly stored: StoredValue<Settings>;
 
   constructor(storage: TextStorage) {
@@ -37,8 +39,8 @@ export class DemoControls {
     this.stored.write(Object.assign(this.settings, change));
   }
 
-  setPanelOpen(isOpen: boolean): void {
-    this.isPanelOpen = isOpen;
+  showPanelPage(page: PanelPage | null): void {
+    this.panelPage = page;
   }
 
   turn(degrees: number): void {

@@ -81,8 +81,8 @@ export class CheckoutStore {
   }
 
   private async resumePurchases(): Promise<void> {
-    const purchases = await this.purchases.getPurchases().catch(() => []);
-    this.recordOutcome(await this.submitPurchases('purchase', purchases));
+    const purchases = await this.purchases.getPurchases().catch(() => null);
+    if (purchases) this.recordOutcome(await this.submitPurchases('purchase', purchases));
   }
 
   private async submitPurchases(endpoint: ReceiptEndpoint, purchases: StorePurchase[]): Promise<CheckoutOutcome> {
@@ -118,6 +118,8 @@ export class CheckoutStore {
   private recordOutcome(outcome: CheckoutOutcome): void {
     if (outcome === 'pending' || outcome === 'unconfirmed') this.delayReason = outcome;
     if (outcome === 'accepted' || outcome === 'refused') this.delayReason = null;
+    // The unconfirmed purchase has since expired or been refunded. A pending one is not listed until it is paid.
+    if (outcome === 'nothingToRestore' && this.delayReason === 'unconfirmed') this.delayReason = null;
   }
 }
 

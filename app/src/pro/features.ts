@@ -34,7 +34,7 @@ export const PRO_FEATURES = {
     glyph: TrainFront,
     headline: 'Know your train',
     name: 'Formation',
-    benefit: 'Coaches and seats, if supplied',
+    benefit: 'Coaches and seating, where known',
   },
 };
 

@@ -18,7 +18,7 @@ interface Props extends PanelProps {
 
 /** Labels everything under it as demo data. The label opens the dev panel. */
 export const DemoFrame = observer(function DemoFrame({ controls, purchases, children }: Props) {
-  const isOpen = controls.isPanelOpen;
+  const isOpen = controls.panelPage !== null;
   const { place, isOffline } = controls.settings;
   const summary = ['Demo data', place?.name, isOffline && 'offline'].filter(Boolean).join(' · ');
   return (
@@ -27,7 +27,7 @@ export const DemoFrame = observer(function DemoFrame({ controls, purchases, chil
         <Touchable
           label={summary}
           aria-expanded={isOpen}
-          onPress={() => controls.setPanelOpen(!isOpen)}
+          onPress={() => controls.showPanelPage(isOpen ? null : 'location')}
           hitSlop={space.s}
           style={styles.strip}
         >

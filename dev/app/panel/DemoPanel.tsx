@@ -15,14 +15,21 @@ const TURN_DEG = 15;
 export default observer(function DemoPanel({ controls, purchases }: PanelProps) {
   const { ground, hairline } = usePalette();
   const { headingDeg, isOffline } = controls.settings;
+  const isStorePage = controls.panelPage === 'store';
   return (
     <View style={[styles.panel, { backgroundColor: ground, borderColor: hairline }]}>
-      <PlacePicker controls={controls} />
+      {isStorePage ? <StoreControls controls={controls} purchases={purchases} /> : <PlacePicker controls={controls} />}
       <View style={styles.row}>
         <IconButton label="Turn left" glyph={RotateCcw} onPress={() => controls.turn(-TURN_DEG)} />
         <Text variant="label">Heading {Math.round(headingDeg) % 360}°</Text>
         <IconButton label="Turn right" glyph={RotateCw} onPress={() => controls.turn(TURN_DEG)} />
         <View style={styles.gap} />
+        <Chip
+          role="switch"
+          label="Store"
+          isOn={isStorePage}
+          onPress={() => controls.showPanelPage(isStorePage ? 'location' : 'store')}
+        />
         <Chip
           role="switch"
           label="Offline"
@@ -31,13 +38,12 @@ export default observer(function DemoPanel({ controls, purchases }: PanelProps) 
           onPress={() => controls.set({ isOffline: !isOffline })}
         />
       </View>
-      <StoreControls controls={controls} purchases={purchases} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   panel: { ...readableWidth, padding: space.m, borderBottomWidth: 1 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   gap: { flex: 1 },
 });

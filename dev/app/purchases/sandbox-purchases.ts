@@ -63,7 +63,7 @@ export class SandboxPurchases implements PurchasesService {
 
   /** The dev panel takes the place of the store's subscription settings. */
   openSubscriptionSettings(): Promise<void> {
-    this.controls.setPanelOpen(true);
+    this.controls.showPanelPage('store');
     return Promise.resolve();
   }
 

@@ -1,6 +1,7 @@
 import { beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { createThrowawayDatabase } from '../../../dev/databases.ts';
 import { STOREFRONT_PATH } from '../../../dev/store/catalogue.ts';
+import { startDatabaseProxy } from '../../support/database-proxy.ts';
 import { spawnProductionServer } from '../../support/production-server.ts';
 import { createInstall, FREE, PRO, REFUSED, requestJson, startTestStore, STORES } from '../../support/subscriptions.ts';
 
@@ -18,7 +19,7 @@ beforeEach(async () => {
 });
 
 async function startProcess(env = {}) {
-  const { child, exitCode, waitForUrl } = spawnProductionServer({ ...env, DATABASE_URL: database.url });
+  const { child, exitCode, waitForUrl } = spawnProductionServer({ DATABASE_URL: database.url, ...env });
   return {
     url: await waitForUrl(),
     async kill() {
@@ -76,4 +77,15 @@ test('an acknowledgement that SIGKILL interrupted is made at the next start', as
   stopIntercepting();
   await startProcess(sandbox.env);
   await sandbox.expectAcknowledgement(subscription);
+});
+
+test('a purchase gets no verdict while PostgreSQL is unreachable, and succeeds afterwards', async () => {
+  const proxy = await startDatabaseProxy(database.url);
+  onTestFinished(proxy.close);
+  const install = createInstall(await startProcess({ ...sandbox.env, DATABASE_URL: proxy.url }));
+  const { receipt } = await sandbox.buyProduct('google');
+  proxy.cut();
+  expect((await install.postPurchase(receipt)).status).toBeGreaterThanOrEqual(500);
+  proxy.mend();
+  expect(await install.postPurchase(receipt)).toMatchObject(PRO);
 });

@@ -25,14 +25,14 @@ function showPaymentSheet(sku: string, offerToken: string | undefined): Promise<
   const subscriptionOffers = offerToken ? [{ sku, offerToken }] : [];
   const listeners: { remove(): void }[] = [];
   return new Promise<iap.Purchase>((resolve, reject) => {
-    const resolveIfRequested = (purchase: iap.Purchase | null) => {
-      if (purchase?.productId === sku) resolve(purchase);
+    const resolveIfRequested = (purchase: iap.Purchase) => {
+      if (purchase.productId === sku) resolve(purchase);
     };
     listeners.push(iap.purchaseUpdatedListener(resolveIfRequested), iap.purchaseErrorListener(reject));
     iap
       .requestPurchase({ type: 'subs', request: { apple: { sku }, google: { skus: [sku], subscriptionOffers } } })
       .then((result) => {
-        // After a deferred plan change, this is the transaction of the current plan and not of `sku`.
+        // Not compared with `sku`: a deferred plan change returns the transaction of the current plan.
         const purchase = Array.isArray(result) ? result[0] : result;
         if (purchase) resolve(purchase);
       }, reject);

@@ -1,5 +1,5 @@
-import X from 'lucide-react-native/icons/x';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { useAppModel } from '../../model/app-model';
@@ -56,5 +56,5 @@ export default observer(function Paywall({ feature }: { feature?: ProFeature }) 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l, paddingRight: space.xs },
   title: { flex: 1 },
-  body: { flexGrow: 1, gap: space.m, paddingHorizontal: space.l },
+  body: { flexGrow: 1, justifyContent: 'center', gap: space.l, paddingHorizontal: space.l },
 });

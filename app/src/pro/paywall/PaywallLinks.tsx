@@ -42,7 +42,13 @@ function TextButton(props: ComponentProps<typeof Touchable>) {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.xl },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: space.xl,
+    paddingHorizontal: space.l,
+  },
   button: { justifyContent: 'center' },
   label: { textDecorationLine: 'underline' },
 });
