@@ -70,6 +70,14 @@ export class Finder {
     return (await this.search(crs, from, toCrs).catch(nullIfUnavailable)) ?? [];
   }
 
+  /** Finds a known train on the past board of its earliest call that the feed still lists. */
+  async findBehind(known: Call): Promise<Sighting | null> {
+    const earliest = this.darwin.clock.now() - REACH_MS;
+    const point = boardsOf(known).find((each) => plannedAt(reaching(each)) > earliest);
+    if (!point) return null;
+    return rowOf(known, point, await this.lookBack(point.crs!, plannedAt(reaching(point)), lastCrsOf(known)));
+  }
+
   private async findAhead(known: Call): Promise<Sighting | null> {
     const now = this.darwin.clock.now();
     for (const point of nextBoards(known, now)) {
@@ -78,13 +86,6 @@ export class Finder {
       if (row) return row;
     }
     return null;
-  }
-
-  private async findBehind(known: Call): Promise<Sighting | null> {
-    const earliest = this.darwin.clock.now() - REACH_MS;
-    const point = boardsOf(known).find((each) => plannedAt(reaching(each)) > earliest);
-    if (!point) return null;
-    return rowOf(known, point, await this.lookBack(point.crs!, plannedAt(reaching(point)), lastCrsOf(known)));
   }
 
   /** A row does not say where its train has been, so each likely one is asked. */

@@ -1,5 +1,7 @@
+import type { Call } from '@train-times/core/railway/run';
 import { formatServiceId, type ServiceRef } from '@train-times/core/railway/service-id';
-import { isReported } from '@train-times/core/railway/timings';
+import { isReported, likelyAt, reaching } from '@train-times/core/railway/timings';
+import type { Instant } from '@train-times/core/time/instant';
 import type { Sourced } from '../../railway/source.ts';
 import type { FeedCache } from '../feed-cache.ts';
 import { FeedUnavailable, nullIfUnavailable } from '../feed-unavailable.ts';
@@ -15,8 +17,20 @@ interface Followed extends KnownService {
   readonly lacksDetails?: boolean;
 }
 
+const listDivisions = ({ run, index }: Call) =>
+  run.portions.filter(({ kind, atIndex, isCancelled }) => kind === 'divides' && atIndex > index && !isCancelled);
+
+/** True from the last call before a division, since the next board to be asked is then the dividing station's. */
+function isAtOrPastDivision(call: Call, now: Instant): boolean {
+  return listDivisions(call).some(({ atIndex }) => {
+    const previousCall = call.run.points.slice(0, atIndex).findLast(({ isCancelled }) => !isCancelled);
+    return previousCall !== undefined && likelyAt(reaching(previousCall)) <= now;
+  });
+}
+
 const hasFinished = ({ call }: Followed) =>
-  call.index < call.run.points.length - 1 && isReported(call.run.points.at(-1)!);
+  call.index < call.run.points.length - 1 &&
+  [call.run, ...listDivisions(call)].every(({ points }) => isReported(points.at(-1)!));
 
 function judged(followed: Sourced<Followed>): Sourced<Followed> {
   const { value } = followed;
@@ -62,6 +76,8 @@ export class Follower {
 
   private async refresh(known: Followed): Promise<Followed> {
     if (hasFinished(known)) return known;
+    const divided = await this.refreshAfterDivision(known);
+    if (divided) return divided;
     // How the feed refuses an expired id is not documented, so any failure sends us to the boards.
     const detailed = await this.withDetails(known);
     if (detailed && !detailed.lacksDetails) return detailed;
@@ -74,6 +90,18 @@ export class Follower {
     const wasJustAsked = sighted.handle !== null && row.darwinId === known.handle?.darwinId;
     if (wasJustAsked) return { ...sighted, lacksDetails: detailed !== null };
     return (await this.withDetails(sighted)) ?? sighted;
+  }
+
+  /**
+   * Stations from a division onwards omit the other portion, but the past board of an earlier station reports both.
+   * Returns null before the division, or if no such board lists the train.
+   */
+  private async refreshAfterDivision(known: Followed): Promise<Followed | null> {
+    if (!isAtOrPastDivision(known.call, this.darwin.clock.now())) return null;
+    const row = await this.finder.findBehind(known.call);
+    if (!row || listDivisions(row.call).length === 0) return null;
+    const call = mergeNews(known.call, row.call);
+    return call && { ...knownFrom(row), call, hasOrigin: known.hasOrigin };
   }
 
   /** Null where the feed has no details under the service's handle. */
