@@ -88,7 +88,9 @@ export function FollowCard({ follow, onStop }: { follow: Follow; onStop: () => v
                   {caption}
                 </Text>
               </View>
-              <PlatformBadge platform={row.platform} formerPlatform={formerPlatform} />
+              {(state.phase === 'waiting' || row.platform !== null) && (
+                <PlatformBadge platform={row.platform} formerPlatform={formerPlatform} />
+              )}
             </View>
           </View>
           {[portionAdvice, staleNote].filter(Boolean).map((warning) => (

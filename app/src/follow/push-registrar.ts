@@ -68,6 +68,7 @@ export class PushRegistrar {
 
   private async runSync(): Promise<void> {
     const { store, followApi } = this;
+    if (store.follows.length > 0) this.connect();
     // Deletions go first, because they count towards the install's limit.
     for (const followId of store.pendingDeletionIds) {
       await followApi.deleteFollow(followId);
@@ -75,7 +76,6 @@ export class PushRegistrar {
     }
     if (store.follows.length === 0) return;
 
-    this.connect();
     const permission = await this.notifications.getPermission();
     runInAction(() => (this.permission = permission));
     await Promise.allSettled(store.follows.map((follow) => this.syncFollow(follow)));

@@ -1,9 +1,6 @@
-import { getDueAlerts, type FollowAlert } from '@train-times/core/follow/alerts';
+import { getDueAlerts } from '@train-times/core/follow/alerts';
 import { markNotLive, updateFollowState } from '@train-times/core/follow/state';
-import { SECOND_MS } from '@train-times/core/time/instant';
 import { reaction } from 'mobx';
-import { AccessibilityInfo, Platform } from 'react-native';
-import { toast } from 'sonner-native';
 import type { Api } from '../model/api';
 import { LiveAnswer, REFRESH_MS } from '../model/live-answer';
 import type { LockScreenService } from '../platform/lock-screen/types';
@@ -11,19 +8,12 @@ import { requestService } from '../service/request-service';
 import { servicePath } from '../service/service-path';
 import type { FollowStore } from './follow-store';
 import { isAlertedByServer, type Follow } from './saved-follows';
-
-const ALERT_DURATION_MS = 10 * SECOND_MS;
+import { showAlert } from './show-alert';
 
 interface WatchParts {
   readonly api: Api;
   readonly store: FollowStore;
   readonly lockScreen: LockScreenService | null;
-}
-
-function showAlert({ title, body }: FollowAlert): void {
-  toast(title, { description: body, important: true, duration: ALERT_DURATION_MS });
-  // A toast is a live region, which VoiceOver does not support.
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
 }
 
 /** Returns the new history. It also advances while the server alerts, so that the app can take over without repeats. */

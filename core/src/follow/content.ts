@@ -26,10 +26,11 @@ function getHeadline({ phase, boarding, alighting, nextCall }: Progress): string
   }
 }
 
-function describeJourney({ phase, boarding, alighting }: Progress): string {
+function describeJourney({ phase, boarding, alighting }: Progress, destinationName: string): string {
   if (phase === 'cancelled') return `${boarding.name} to ${alighting.name}`;
-  if (alighting.likelyAt === null) return `Arrival at ${alighting.name} delayed`;
-  return `Arrives at ${alighting.name} ${railClock(alighting.likelyAt)}`;
+  const location = alighting.name === destinationName ? '' : ` at ${alighting.name}`;
+  if (alighting.likelyAt === null) return `Arrival${location} delayed`;
+  return `Arrives ${railClock(alighting.likelyAt)}${location}`;
 }
 
 /** The `expected` text that a board would show for `point`. */
@@ -88,7 +89,7 @@ export function createFollowContent(
     stopName: alighting.name,
     headline: getHeadline(progress),
     row: followState.shape.row.parse({ ...row, status }),
-    caption: showsDeparture ? describeJourney(progress) : `The ${trainName}`,
+    caption: showsDeparture ? describeJourney(progress, destinationName) : `The ${trainName}`,
     portionAdvice: portion && describePortion(portion),
     reason: service.reason,
     formerPlatform,

@@ -15,7 +15,7 @@ describe('a journey', () => {
     expect(getStateAt('08:10')).toMatchObject({
       headline: 'Leaves East Croydon',
       row: { time: '08:20', destination: 'Portsmouth', status: 'On time', tone: 'good', platform: '4' },
-      caption: 'Arrives at Horsham 08:42',
+      caption: 'Arrives 08:42 at Horsham',
       departsAt: parseTime('08:20'),
     });
   });
