@@ -6,6 +6,8 @@ import { createFakePurchases, createStorePurchase } from './support/fake-purchas
 import { launchFreeUser, queryPaywall } from './support/free-user';
 import { launch, wait } from './support/launch';
 
+// AR needs useFrameCallback, which the Reanimated mock of the router's test library lacks.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 jest.mock('@shopify/react-native-skia', () => ({ Canvas: 'Canvas', Path: 'Path' }));
 
 const SERVICE = { path: '/service/ECR-1010', answers: { '/service/ECR-1010': service() } };

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
+import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { useFontScale } from '../../ui/font-scale';
 import { radius, usePalette, type Tone } from '../../ui/theme';
 import { typeface } from '../../ui/typeface';
@@ -63,10 +63,12 @@ function TrainMarker({ x, y, rotationDeg, labelOffset, tone, label }: MarkerProp
       <Circle r={19} fill={palette[tone]} fillOpacity={0.18} />
       <Circle r={12} fill={palette[tone]} stroke={palette.ground} strokeWidth={2} />
       <Path d="M6 0-4-5.5-1.5 0-4 5.5Z" fill={palette.ground} transform={`rotate(${rotationDeg})`} />
-      <Rect x={-41} y={labelOffset - 12} width={82} height={24} rx={12} fill={palette.ground} />
-      <Text y={labelOffset + 4} textAnchor="middle" fontFamily={typeface.strong} fontSize={12} fill={palette[tone]}>
-        {label}
-      </Text>
+      <G transform={`translate(0 ${labelOffset})`}>
+        <Path d="M-29 0H29" stroke={palette.ground} strokeWidth={24} strokeLinecap="round" />
+        <Text dy={4} textAnchor="middle" fontFamily={typeface.strong} fontSize={12} fill={palette[tone]}>
+          {label}
+        </Text>
+      </G>
     </G>
   );
 }

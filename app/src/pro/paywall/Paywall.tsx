@@ -36,22 +36,18 @@ export default observer(function Paywall({ feature }: { feature?: ProFeature }) 
             {feature ? PRO_FEATURES[feature].headline : 'See the whole railway'}
           </Text>
           <BenefitList firstFeature={feature} />
-          {checkout ? (
-            <PurchaseForm checkout={checkout} catalogue={catalogue} />
-          ) : (
-            <Notice
-              glyph={Smartphone}
-              tone="muted"
-              title="Pro is bought in the phone app"
-              detail="It works in Train Times for iPhone and Android. Departures and stations are free here."
-            />
-          )}
+          {checkout ? <PurchaseForm checkout={checkout} catalogue={catalogue} /> : <BrowserNotice />}
         </View>
         <PaywallLinks checkout={checkout} plans={catalogue.answer} />
       </Page>
     </Screen>
   );
 });
+
+function BrowserNotice() {
+  const detail = 'It works in Train Times for iPhone and Android. Departures and stations are free here.';
+  return <Notice glyph={Smartphone} tone="muted" title="Pro is bought in the phone app" detail={detail} />;
+}
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l, paddingRight: space.xs },
