@@ -3,15 +3,10 @@ import { StoredValue } from '../../model/stored-value';
 import { SNAPSHOT_FORMAT } from '../../widgets/snapshot-schema';
 import { createFileStorage } from '../storage/file-storage';
 import type { WidgetService } from './types';
+import { UnusedLayout } from './UnusedLayout';
 
 /** The widget's `name` in app.json and its `kind` in DeparturesWidget.swift. */
 const WIDGET_KIND = 'DeparturesWidget';
-
-/** `createWidget` requires a layout. It is never drawn, because the widget's views are in app/ios-widget. */
-function UnusedLayout() {
-  'widget';
-  return <></>;
-}
 
 export const deviceWidgets: WidgetService = {
   async publish(snapshot) {
