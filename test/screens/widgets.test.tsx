@@ -58,9 +58,9 @@ describe('the previews', () => {
     expect(screen.getByRole('button', { name: 'Choose a station' })).toBeVisible();
   });
 
-  test('are locked without Pro', async () => {
+  test('are replaced by the paywall without Pro', async () => {
     await launchWithWidgets({ isPro: false });
-    expect(screen.getByRole('button', { name: /^Unlock with Pro/ })).toBeVisible();
+    expect(await screen.findByRole('button', { name: /^Subscribe/ })).toBeVisible();
     expect(screen.queryByLabelText('Small widget')).toBeNull();
   });
 });

@@ -1,1 +1,4 @@
-export { WidgetsScreen as default } from '../widgets/settings/WidgetsScreen';
+import { requirePro } from '../pro/ProGate';
+import { WidgetsScreen } from '../widgets/settings/WidgetsScreen';
+
+export default requirePro('widgets', WidgetsScreen);

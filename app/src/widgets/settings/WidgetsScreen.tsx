@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { observer } from 'mobx-react-lite';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useAppModel } from '../../model/app-model';
-import { ProOnly } from '../../pro/ProOnly';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { FeedCredit } from '../../ui/FeedCredit';
@@ -33,10 +32,12 @@ function WidgetSettings({ stations, defaultStation }: { stations: Station[]; def
   return (
     <>
       <ListRow label={`Station, ${defaultStation.name}`} onPress={openStationPicker}>
-        <Text>Station</Text>
-        <Text variant="strong" style={styles.stationName}>
-          {defaultStation.name}
-        </Text>
+        <View style={styles.station}>
+          <Text variant="detail" colour="muted">
+            Station
+          </Text>
+          <Text variant="strong">{defaultStation.name}</Text>
+        </View>
         <Icon glyph={ChevronRight} colour="muted" />
       </ListRow>
       <Text variant="detail" colour="muted" style={styles.note}>
@@ -55,25 +56,23 @@ export const WidgetsScreen = observer(function WidgetsScreen() {
     <Screen>
       <ScreenHeader title="Widgets" />
       <Page>
-        <ProOnly feature="widgets">
-          {defaultStation ? (
-            <WidgetSettings stations={stations} defaultStation={defaultStation} />
-          ) : (
-            <EmptyState
-              glyph={LayoutGrid}
-              title="Your next trains, at a glance"
-              advice="Choose the station whose departures you want on your home screen."
-            >
-              <Button label="Choose a station" onPress={openStationPicker} />
-            </EmptyState>
-          )}
-        </ProOnly>
+        {defaultStation ? (
+          <WidgetSettings stations={stations} defaultStation={defaultStation} />
+        ) : (
+          <EmptyState
+            glyph={LayoutGrid}
+            title="Your next trains, at a glance"
+            advice="Choose the station whose departures you want on your home screen."
+          >
+            <Button label="Choose a station" onPress={openStationPicker} />
+          </EmptyState>
+        )}
       </Page>
     </Screen>
   );
 });
 
 const styles = StyleSheet.create({
-  stationName: { flex: 1, textAlign: 'right' },
+  station: { flex: 1 },
   note: { paddingHorizontal: space.l, paddingBottom: space.l },
 });
