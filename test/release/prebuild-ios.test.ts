@@ -84,6 +84,10 @@ test('Live Activities can be updated by push', () => {
   });
 });
 
+test('notifications can be time-sensitive', () => {
+  expect(readPlist(`${APP}/${APP}.entitlements`)['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
+});
+
 test('asks only for the camera, motion and location while in use, each with its reason', () => {
   const permissions = Object.entries(readPlist(`${APP}/Info.plist`)).filter(([key]) =>
     key.endsWith('UsageDescription'),
