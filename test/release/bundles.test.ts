@@ -57,3 +57,7 @@ test('expo-iap is in the phone bundles only', () => {
   const hasExpoIap = (platform) => listSources(`${platform}/*`).some((source) => source.includes('/expo-iap/'));
   expect(PLATFORMS.filter(hasExpoIap)).toEqual(['ios', 'android']);
 });
+
+test.each(['ios', 'android'])('the %s bundle has its own widget service', (platform) => {
+  expect(listSources(`${platform}/*`)).toContain(`/app/src/platform/widgets/device-widgets.${platform}.ts`);
+});
