@@ -15,7 +15,6 @@ import { UNDER_A_KEYBOARD } from '../ui/SearchField';
 import { SectionHeading } from '../ui/SectionHeading';
 import { CalmLines, CalmOperators, CalmRow } from './CalmRows';
 import { FeedDoubt } from './FeedDoubt';
-import { datesOf } from './incident-words';
 import { IncidentRow } from './IncidentRow';
 import type { IncidentsStore } from './incidents-store';
 import type { Entry, Section } from './sections';
@@ -30,19 +29,20 @@ function itemsOf({ title, entries }: Section): Item[] {
 
 interface Props {
   store: IncidentsStore;
+  searchText: string;
   now: Instant;
   isLive: boolean;
 }
 
-export const IncidentList = observer(function IncidentList({ store, now, isLive }: Props) {
-  const items = store.sectionsAt(now).flatMap(itemsOf);
+export const IncidentList = observer(function IncidentList({ store, searchText, now, isLive }: Props) {
+  const items = store.getSections(searchText, now).flatMap(itemsOf);
 
   function renderItem({ item }: { item: Item }): ReactElement {
     switch (item.type) {
       case 'heading':
         return <SectionHeading title={item.title} />;
       case 'incident':
-        return <IncidentRow incident={item.incident} dates={datesOf(item.incident, now)} yours={item.yours} />;
+        return <IncidentRow incident={item.incident} now={now} yours={item.yours} />;
       case 'status':
         return <StatusRow service={item.service} onSearch={(name) => store.show('all', name)} />;
       case 'calmLines':
@@ -60,7 +60,7 @@ export const IncidentList = observer(function IncidentList({ store, now, isLive 
 
   return (
     <List
-      subject={`${store.filter} ${store.searchText}`}
+      subject={`${store.filter} ${searchText}`}
       data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}

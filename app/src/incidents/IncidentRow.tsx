@@ -1,4 +1,5 @@
 import type { Incident } from '@train-times/core/api/incidents';
+import type { Instant } from '@train-times/core/time/instant';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
 import { memo } from 'react';
@@ -8,19 +9,20 @@ import { ListRow } from '../ui/ListRow';
 import { dotted, spoken } from '../ui/phrases';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
-import { getBadges } from './incident-words';
+import { datesOf, getBadges } from './incident-words';
 import { IncidentBadges } from './IncidentBadges';
 import { openIncident } from './open-incident';
 
 interface Props {
   incident: Incident;
-  dates: string;
+  now: Instant;
   /** The names of the user's stations that it affects. */
   yours: string;
 }
 
-export const IncidentRow = memo(function IncidentRow({ incident, dates, yours }: Props) {
+export const IncidentRow = memo(function IncidentRow({ incident, now, yours }: Props) {
   const { id, kind, title, summary, routes } = incident;
+  const dates = datesOf(incident, now);
   const badgeLabels = getBadges(incident).map((badge) => badge.label);
   const label = spoken(title, ...badgeLabels, dates, yours && `may affect ${yours}`);
   return (

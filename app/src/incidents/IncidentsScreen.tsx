@@ -1,7 +1,7 @@
 import { RECENT_LIST_MS } from '@train-times/core/api/incidents';
 import { MINUTE_MS } from '@train-times/core/time/instant';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppModel } from '../model/app-model';
 import { freshnessOf } from '../model/freshness';
@@ -30,6 +30,8 @@ export const IncidentsScreen = observer(function IncidentsScreen() {
   const hasFailed = freshness === 'offline' || freshness === 'stale';
   const refresh = () => store.refresh();
   const { answer } = store;
+  // Deferred, so that a keystroke is painted before the list is filtered.
+  const searchText = useDeferredValue(store.searchText);
   // The list is sorted afresh once a minute. Rounding up keeps an incident that began seconds ago out of the future.
   const endOfMinute = now - (now % MINUTE_MS) + MINUTE_MS - 1;
 
@@ -45,7 +47,7 @@ export const IncidentsScreen = observer(function IncidentsScreen() {
       />
       <Filters store={store} />
       {answer ? (
-        <IncidentList store={store} now={endOfMinute} isLive={freshness === 'live'} />
+        <IncidentList store={store} searchText={searchText} now={endOfMinute} isLive={freshness === 'live'} />
       ) : (
         <Page>
           {hasFailed ? <Unavailable cause={freshness} onRetry={refresh} /> : <LoadingRows label="Loading incidents" />}

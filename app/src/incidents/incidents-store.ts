@@ -29,7 +29,7 @@ export class IncidentsStore {
     this.upcoming = new LiveAnswer(model.api, () => UPCOMING_PATH, createRequest(upcomingAnswer));
     this.stored = savedIncidents(model.services.storage);
     this.saved = this.stored.read();
-    makeAutoObservable<this, 'model' | 'saved'>(this, { model: false, saved: false, sectionsAt: false });
+    makeAutoObservable<this, 'model' | 'saved'>(this, { model: false, saved: false, getSections: false });
   }
 
   get answer(): IncidentsAnswer | null {
@@ -50,8 +50,8 @@ export class IncidentsStore {
     return [...ids].flatMap((id) => stations.directory.find(id ?? '') ?? []);
   }
 
-  sectionsAt(now: Instant): Section[] {
-    const { answer, upcoming, filter, yourStations, searchText } = this;
+  getSections(searchText: string, now: Instant): Section[] {
+    const { answer, upcoming, filter, yourStations } = this;
     if (!answer) return [];
     const search = searchText.trim()
       ? createMatcher(searchText, this.model.stations.directory, answer.operators)
