@@ -8,9 +8,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { dotted } from '../ui/phrases';
 import { Text } from '../ui/Text';
-import { radius, space, usePalette, useScheme } from '../ui/theme';
+import { radius, space, useScheme } from '../ui/theme';
 import { toneAsOf } from '../ui/tone-as-of';
 import { Touchable } from '../ui/Touchable';
+import { useRuledRowStyle } from '../ui/use-ruled-row-style';
 import { lineColour } from '../underground/line-colour';
 import { sentenceCase } from './incident-words';
 
@@ -27,7 +28,7 @@ interface Props {
 /** Says that there is nothing to worry about, and takes little room to say it. */
 export function CalmRow({ words, isLive, isGood = true, trailing }: Props) {
   return (
-    <View style={[styles.row, { borderColor: usePalette().hairline }]}>
+    <View style={useRuledRowStyle()}>
       <Icon glyph={isGood ? CircleCheck : Info} colour={isGood ? toneAsOf('good', isLive) : 'muted'} />
       <Text style={styles.words}>{words}</Text>
       {trailing}
@@ -77,14 +78,6 @@ export function CalmOperators({ operators, isLive }: { operators: ServiceStatus[
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.s,
-    paddingHorizontal: space.l,
-    paddingVertical: space.m,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
   words: { flex: 1 },
   names: { paddingHorizontal: space.l, paddingBottom: space.m },
   lines: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l, rowGap: space.s },

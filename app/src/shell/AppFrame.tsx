@@ -2,10 +2,12 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { toast, Toaster } from 'sonner-native';
 import { useAppModel } from '../model/app-model';
+import { scaleTextStyle } from '../ui/font-scale';
+import { textStyles } from '../ui/Text';
 import { palettes, useScheme, type Palette } from '../ui/theme';
 import { useTypeface } from '../ui/typeface';
 
@@ -17,6 +19,14 @@ const NAVIGATION_THEMES = {
   light: { ...DefaultTheme, colors: navigationColours(palettes.light) },
   dark: { ...DarkTheme, colors: navigationColours(palettes.dark) },
 };
+
+function getToastOptions({ ink }: Palette) {
+  return {
+    // The typeface is already semibold, so the library's default weight would embolden it twice.
+    titleStyle: StyleSheet.flatten(scaleTextStyle([textStyles.detail, textStyles.label, { fontWeight: 'normal' }])),
+    descriptionStyle: StyleSheet.flatten(scaleTextStyle([textStyles.detail, { color: ink }])),
+  };
+}
 
 /** What surrounds every screen: the theme, the typeface, gestures and toasts. */
 export const AppFrame = observer(function AppFrame({ children }: { children: ReactNode }) {
@@ -35,7 +45,7 @@ export const AppFrame = observer(function AppFrame({ children }: { children: Rea
         <View role="main" style={{ flex: 1 }}>
           {canDrawText && children}
         </View>
-        <Toaster theme={scheme} />
+        <Toaster theme={scheme} toastOptions={getToastOptions(palettes[scheme])} />
       </ThemeProvider>
     </GestureHandlerRootView>
   );

@@ -2,19 +2,15 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { space, usePalette } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { useRuledRowStyle } from '../ui/use-ruled-row-style';
 import type { TubeRow } from './board-items';
 
 /** The trains that a group has folded away, as their minutes alone. */
 export function LaterTrains({ rows, onPress }: { rows: readonly TubeRow[]; onPress: () => void }) {
   const words = `Then ${rows.map(({ minutes }) => minutes).join(', ')} min`;
   return (
-    <Touchable
-      label={`${words}. Show these trains`}
-      onPress={onPress}
-      style={[styles.row, { borderColor: usePalette().hairline }]}
-    >
+    <Touchable label={`${words}. Show these trains`} onPress={onPress} style={useRuledRowStyle()}>
       <Text variant="detail" colour="muted" style={styles.words}>
         {words}
       </Text>
@@ -24,12 +20,5 @@ export function LaterTrains({ rows, onPress }: { rows: readonly TubeRow[]; onPre
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.s,
-    paddingHorizontal: space.l,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
   words: { flex: 1 },
 });
