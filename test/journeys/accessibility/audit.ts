@@ -8,7 +8,6 @@ const PROFILES = [
 ];
 
 export const clickButton = (page, name) => page.getByRole('button', { name }).first().click();
-export const clickTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 async function setColorScheme(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
@@ -21,11 +20,11 @@ async function saveScreenshot(page, stateName) {
   if (directory) await page.screenshot({ path: join(directory, `${stateName.replace(/\W+/g, '-')}.png`) });
 }
 
-async function auditState(page, profile, text) {
+async function auditState(page, profileName, text) {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
   expect.soft(await findLayoutFaults(page), `${text}`).toEqual([]);
   for (const colorScheme of ['dark', 'light']) {
-    const stateName = `${profile.name}, ${colorScheme}, ${text}`;
+    const stateName = `${profileName}, ${colorScheme}, ${text}`;
     await setColorScheme(page, colorScheme);
     expect.soft(await findAxeViolations(page), stateName).toEqual([]);
     await saveScreenshot(page, stateName);
@@ -43,7 +42,7 @@ export function createAudit(test) {
         visit({
           demo,
           open: (options) => open({ ...profile, ...options }),
-          check: (page, text) => auditState(page, profile, text),
+          check: (page, text) => auditState(page, profileName, text),
         }),
       );
     }
