@@ -60,6 +60,7 @@ test('a free user follows a train through a platform change and a restart to arr
   const platformAlert = page.getByText('Platform changed from 2 to 1');
   await advanceUntil('08:16', platformAlert);
   expect(await pinned.innerText()).toContain('was 2');
+  expect(await findAxeViolations(page)).toEqual([]);
 
   await page.reload();
   await advanceUntil('08:18', pinned.getByText(/^Leaves East Croydon in [34] min/));

@@ -82,6 +82,7 @@ test('allowing notifications later turns pushed alerts on', async () => {
 });
 
 test('with Live Activities turned off, alerts are still registered', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   const phone = createPhone();
   phone.lockScreen.addEntry = () => Promise.reject(new Error('Live Activities are not supported'));
   const { backend } = await launchAndFollow(phone);

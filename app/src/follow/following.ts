@@ -129,7 +129,10 @@ export class Following {
     const { lockScreen } = this.services;
     const follow = store.findFollow(followId);
     if (!follow || !lockScreen) return;
-    const lockScreenEntryId = await lockScreen.addEntry(followId, follow.state).catch(() => null);
+    const lockScreenEntryId = await lockScreen.addEntry(followId, follow.state).catch((error: unknown) => {
+      console.warn('Could not add the lock screen entry', error);
+      return null;
+    });
     if (store.findFollow(followId)) store.updateFollow(followId, { lockScreenEntryId });
     else this.removeLockScreenEntry(lockScreenEntryId);
   }

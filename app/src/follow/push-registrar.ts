@@ -110,7 +110,11 @@ export class PushRegistrar {
     const { id, serviceId, stop, alertHistory } = follow;
     const registration = tokens.deviceToken === null ? 'lockScreenOnly' : 'alerts';
     try {
-      if (follow.registration === registration) return await followApi.updateTokens(id, tokens);
+      if (follow.registration === registration) {
+        // A 404 also reveals that the server has dropped the follow.
+        await followApi.updateTokens(id, tokens);
+        return;
+      }
       // If the response is lost, the server may be alerting already, so the app stops before it asks.
       if (registration === 'alerts') store.updateFollow(id, { registration: 'pending' });
       await followApi.putFollow(id, { serviceId, stop, alertHistory }, tokens);

@@ -51,3 +51,12 @@ test('a "Delayed" train is at least as late as it is overdue', () => {
   const earlier = [stop('VIC', '11:40', { at: '11:42' }), stop('CLJ', '11:48', { et: 'Delayed' })];
   expect(detailOf(earlier, 'Delayed')).toMatchObject({ isDelayUnknown: true, lateMinutes: 12 });
 });
+
+test('a call with no public arrival is marked as pick-up only', () => {
+  const [call] = callsAt(NOON, [row('12:05', [stop('GTW', '12:20'), stop('BTN', '12:50')])]);
+  const gatwick = call.run.points[1];
+  const arrival = { ...gatwick.arrival, booked: null, working: gatwick.arrival.booked };
+  const points = call.run.points.with(1, { ...gatwick, arrival, departure: gatwick.arrival });
+  const { callingPoints } = serviceDetailOf({ ...call, run: { ...call.run, points } }, stations, Date.parse(NOON));
+  expect(callingPoints.map(({ isPickUpOnly }) => isPickUpOnly)).toEqual([undefined, true, undefined]);
+});
