@@ -11,6 +11,7 @@ function createFileSchema<T>(description: string, parseContent: (content: Buffer
       return parseContent(readFileSync(path));
     } catch {
       context.addIssue(message);
+      // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- Zod's documented way to fail a transform.
       return z.NEVER;
     }
   });

@@ -32,6 +32,7 @@ export function journeys({ startsAt = '2027-01-12T08:00:00Z', stream = false, ..
         await browser.close();
         expect(errors.flat()).toEqual([]);
       });
-      return (options = {}) => openPhone(browser, { appUrl: inject('appUrl'), apiUrl: demo.url, ...options });
+      return (options = {}) =>
+        openPhone(browser, { appUrl: inject('appUrl'), apiUrl: demo.url, demoUrl: demo.url, ...options });
     });
 }

@@ -14,13 +14,15 @@ async function setFontScale(page, fontScale) {
 /**
  * Opens the app in a new phone-sized browser profile. `preferences: null` is a fresh install; `demo` presets the dev
  * panel, where `{ place: null }` uses the browser's own location and sensors. `fontScale: 2` is 200% text. The user
- * has bought Pro, unless `isPro` is false or `stored` has an entitlement. Other options are Playwright's.
+ * has bought Pro, unless `isPro` is false or `stored` has an entitlement. If the server at `apiUrl` has no store,
+ * `demoUrl` names the demo server that sells Pro and answers for it. Other options are Playwright's.
  */
 export async function openPhone(
   browser,
   {
     appUrl,
     apiUrl,
+    demoUrl = apiUrl,
     path = '/',
     preferences = {},
     demo = {},
@@ -33,7 +35,7 @@ export async function openPhone(
   const { storeAccountId = randomUUID() } = demo;
   const { files } = memoryStorage({
     demo: { ...demo, storeAccountId },
-    ...(isPro && (await buyPro(apiUrl, storeAccountId))),
+    ...(isPro && (await buyPro(demoUrl, storeAccountId))),
     ...(preferences && { preferences: { ...RETURNING_USER, ...preferences } }),
     ...stored,
   });
@@ -46,6 +48,9 @@ export async function openPhone(
     ...options,
   });
   context.setDefaultTimeout(45_000);
+  if (demoUrl !== apiUrl) {
+    await context.route(`${apiUrl}/entitlement`, (route) => route.continue({ url: `${demoUrl}/entitlement` }));
+  }
   const page = await context.newPage();
   if (fontScale !== 1) await setFontScale(page, fontScale);
   await page.goto(path);
