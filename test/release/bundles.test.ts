@@ -43,7 +43,9 @@ test('the web app starts without map code or track data', () => {
   const startUpSources = listSources('web/{index,__common}-*');
   expect(startUpSources).toContain('/data/src/stations.ts');
   expect(
-    startUpSources.filter((source) => /skia|canvaskit|\/tables\/(track|coast|underground-track)/.test(source)),
+    startUpSources.filter((source) =>
+      /skia|canvaskit|react-native-reanimated|\/tables\/(track|coast|underground-track)/.test(source),
+    ),
   ).toEqual([]);
 });
 

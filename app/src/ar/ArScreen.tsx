@@ -2,7 +2,7 @@ import { lazy, Suspense, useState } from 'react';
 import { useAppModel } from '../model/app-model';
 import { SafetyNotice } from '../safety/SafetyNotice';
 
-const ArView = lazy(() => import('./ArView'));
+const ArView = lazy(async () => ({ default: (await import('../shell/spatial-chunk')).ArView }));
 
 /** A tab stays mounted, so the notice is shown once each time that the app is launched. */
 export function ArScreen() {

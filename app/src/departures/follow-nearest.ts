@@ -1,4 +1,4 @@
-import { toast } from 'sonner-native';
+import { toast } from '../platform/toast/toast';
 import type { BoardStore } from './board-store';
 
 /** Turns nearest mode on, or says why it cannot be. */

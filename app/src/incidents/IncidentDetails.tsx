@@ -8,7 +8,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Route from 'lucide-react-native/icons/route';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { Linking, StyleSheet, View } from 'react-native';
-import { toast } from 'sonner-native';
+import { toast } from '../platform/toast/toast';
 import { Button } from '../ui/Button';
 import { formatMoment } from '../ui/format-time';
 import { Icon, type Glyph } from '../ui/Icon';

@@ -16,7 +16,7 @@ export function deviceServices(apiUrl: string | undefined): Services {
     apiUrl: apiUrl.trim().replace(/\/+$/, ''),
     fetch: (url, init) => fetch(url, init),
     clock: Date,
-    createUuid: randomUUID,
+    createUuid: () => randomUUID(),
     storage: deviceStorage,
     location: deviceLocation,
     attitude: deviceAttitude,

@@ -1,9 +1,8 @@
 import { observer } from 'mobx-react-lite';
-import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useAppModel } from '../model/app-model';
 import type { ProFeature } from './features';
-
-const Paywall = lazy(() => import('./paywall/Paywall'));
+import Paywall from './paywall/Paywall';
 
 interface Props {
   feature?: ProFeature;
@@ -15,7 +14,7 @@ interface Props {
 /** The only check between a free user and a Pro feature. `children` are not mounted without Pro. */
 export const ProGate = observer(function ProGate({ feature, fallback, children }: Props) {
   if (useAppModel().entitlement.isPro) return children;
-  return <Suspense>{fallback ?? <Paywall feature={feature} />}</Suspense>;
+  return fallback ?? <Paywall feature={feature} />;
 });
 
 /** Gates a route. The paywall keeps the route's URL, so a purchase reveals exactly what a tap or a link asked for. */

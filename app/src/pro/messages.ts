@@ -1,5 +1,5 @@
 import type { StoreName } from '@train-times/core/api/entitlement';
-import { toast } from 'sonner-native';
+import { toast } from '../platform/toast/toast';
 import type { CheckoutOutcome, CheckoutStore } from './checkout-store';
 
 export const STORE_LABELS: Record<StoreName, { name: string; account: string }> = {

@@ -2,12 +2,10 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { toast, Toaster } from 'sonner-native';
+import { View } from 'react-native';
 import { useAppModel } from '../model/app-model';
-import { scaleTextStyle } from '../ui/font-scale';
-import { textStyles } from '../ui/Text';
+import { toast } from '../platform/toast/toast';
+import { ToastHost } from '../platform/toast/ToastHost';
 import { palettes, useScheme, type Palette } from '../ui/theme';
 import { useTypeface } from '../ui/typeface';
 
@@ -20,14 +18,6 @@ const NAVIGATION_THEMES = {
   dark: { ...DarkTheme, colors: navigationColours(palettes.dark) },
 };
 
-function getToastOptions({ ink }: Palette) {
-  return {
-    // The typeface is already semibold, so the library's default weight would embolden it twice.
-    titleStyle: StyleSheet.flatten(scaleTextStyle([textStyles.detail, textStyles.label, { fontWeight: 'normal' }])),
-    descriptionStyle: StyleSheet.flatten(scaleTextStyle([textStyles.detail, { color: ink }])),
-  };
-}
-
 /** What surrounds every screen: the theme, the typeface, gestures and toasts. */
 export const AppFrame = observer(function AppFrame({ children }: { children: ReactNode }) {
   const scheme = useScheme();
@@ -39,14 +29,13 @@ export const AppFrame = observer(function AppFrame({ children }: { children: Rea
   }, [isUnsaved]);
 
   return (
-    <GestureHandlerRootView>
+    <ToastHost>
       <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
         <StatusBar style="auto" />
         <View role="main" style={{ flex: 1 }}>
           {canDrawText && children}
         </View>
-        <Toaster theme={scheme} toastOptions={getToastOptions(palettes[scheme])} />
       </ThemeProvider>
-    </GestureHandlerRootView>
+    </ToastHost>
   );
 });

@@ -19,7 +19,8 @@ import { TrackerStore } from './tracker-store';
 import { TrainList } from './TrainList';
 import { useFurniture } from './use-furniture';
 
-const MapCanvas = lazyWithSkia(() => import('./MapCanvas'));
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- import() would add a chunk: see spatial-chunk.ts.
+const MapCanvas = lazyWithSkia(() => require('./MapCanvas') as typeof import('./MapCanvas'));
 
 export default observer(function Tracker() {
   const model = useAppModel();

@@ -1,6 +1,6 @@
 import { lazy, Suspense } from 'react';
 
-const Tracker = lazy(() => import('./Tracker'));
+const Tracker = lazy(async () => ({ default: (await import('../shell/spatial-chunk')).Tracker }));
 
 /** The map's code and geography load only when it is first opened. */
 export function TrackerScreen() {

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import BrowserSensor from './BrowserSensor';
 import type { AttitudeService } from './types';
 
 interface SafariWindow {
@@ -8,5 +8,5 @@ interface SafariWindow {
 export const deviceAttitude: AttitudeService = {
   requestPermission: () =>
     void (window as SafariWindow).DeviceOrientationEvent?.requestPermission?.().catch(() => null),
-  Sensor: lazy(() => import('./BrowserSensor')),
+  Sensor: BrowserSensor,
 };

@@ -1,6 +1,6 @@
-import { lazy } from 'react';
+import BrowserPreview from './BrowserPreview';
 import type { CameraService } from './types';
 
 export const deviceCamera: CameraService = {
-  Preview: lazy(() => import('./BrowserPreview')),
+  Preview: BrowserPreview,
 };

@@ -1,6 +1,6 @@
 import { createURL } from 'expo-linking';
 import { Share } from 'react-native';
-import { toast } from 'sonner-native';
+import { toast } from '../toast/toast';
 
 /** Offers a link to one of the app's screens. */
 export function shareLink(title: string, path: string): void {

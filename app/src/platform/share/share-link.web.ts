@@ -1,4 +1,4 @@
-import { toast } from 'sonner-native';
+import { toast } from '../toast/toast';
 
 async function copy(url: string): Promise<void> {
   try {

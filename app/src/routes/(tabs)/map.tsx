@@ -1,5 +1,5 @@
 import { requirePro } from '../../pro/ProGate';
 import { TrackerScreen } from '../../tracker/TrackerScreen';
 
-export { MapFailure as ErrorBoundary } from '../../tracker/MapFailure';
+export { ChunkFailure as ErrorBoundary } from '../../shell/ChunkFailure';
 export default requirePro('map', TrackerScreen);

@@ -4,14 +4,14 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 
-/** A browser fetches the map when it is first opened, and only a reload makes it try again. The other tabs still work. */
-export function MapFailure() {
+/** Error boundary for the map and AR. A browser fetches their chunk on first use, and only a reload retries it. */
+export function ChunkFailure() {
   return (
     <Screen>
       <EmptyState
         glyph={WifiOff}
         title="Live data unavailable"
-        advice="The map did not load. Check your connection, then reload."
+        advice="This screen did not load. Check your connection, then reload."
       >
         <Button label="Reload" isQuiet onPress={() => void reloadAppAsync()} />
       </EmptyState>
