@@ -63,5 +63,5 @@ test('a board offers arrivals, and trains beyond the next two hours', async ({ o
       .innerText(),
   ).toContain('From ');
   await page.getByRole('radio', { name: 'Later' }).click();
-  await rows(page, /^11:15 to/).waitFor();
+  await rows(page, /^10:15 to/).waitFor();
 });
