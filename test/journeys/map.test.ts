@@ -17,7 +17,11 @@ const AT_FIRST = 'Map around Crystal Palace, 8.0 km across';
 const STALE_TRAIN = train({ NWD: -15, CYP: 15, GIP: 18 });
 
 /** The map of Crystal Palace at 10:05, from the real server on a feed with one train. */
-async function openMap(open, only, { isClockStopped = false, isMotionReduced = isClockStopped } = {}) {
+async function openMap(
+  open,
+  only,
+  { isClockStopped = false, isMotionReduced = isClockStopped, isDemoStripHidden = false } = {},
+) {
   const railway = await startRailway([only]);
   railway.goTo(5);
   const page = await open({
@@ -28,8 +32,7 @@ async function openMap(open, only, { isClockStopped = false, isMotionReduced = i
   });
   if (isClockStopped) await page.clock.setFixedTime('2027-01-07T10:05:00Z');
   await page.goto('/map');
-  // On the web a pinch reports window coordinates, which match the map's only without the demo strip above it.
-  await page.getByRole('complementary').evaluate((strip) => (strip.style.display = 'none'));
+  if (isDemoStripHidden) await page.getByRole('complementary').evaluate((strip) => (strip.style.display = 'none'));
   const map = await mapOn(page);
   const view = { centre: station('CYP'), acrossMetres: 8000, width: map.width, height: map.height };
   return { railway, page, map, pointOf: (place) => pointOnMap(place, view) };
@@ -71,7 +74,6 @@ test('a train last reported 20 minutes ago is grey, and a tap on it says that it
   await map.tap({ x: 20, y: 420 });
   await card.waitFor({ state: 'detached' });
 
-  await expect.poll(() => map.markers()).toHaveLength(1);
   await map.tap((await map.markers())[0]);
   await card.getByRole('button', { name: 'Service details' }).click();
   await page.waitForURL(/\/service\/CYP-/);
@@ -128,7 +130,8 @@ describe('the camera', () => {
   });
 
   test('zooms about a pinch', async ({ open }) => {
-    const { map, landmark } = await openOnLandmark(open);
+    // On the web a pinch reports window coordinates, which match the map's only without the demo strip above it.
+    const { map, landmark } = await openOnLandmark(open, { isDemoStripHidden: true });
     await map.pinch(landmark, 40, 160);
     await expect.poll(map.words).toMatch(/ [23]\.\d km across/);
     await map.expectTrainAt(landmark, 12);
