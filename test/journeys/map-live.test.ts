@@ -3,7 +3,7 @@ import { heading } from './support/board.ts';
 import { journeys } from './support/journey.ts';
 import { mapOn } from './support/map.ts';
 
-const test = journeys();
+const test = journeys({ stream: true });
 
 async function trainCount(page) {
   const summary = await page.getByText(/trains · estimated positions/).innerText();

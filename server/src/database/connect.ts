@@ -7,11 +7,26 @@ export type Database = Kysely<object>;
 
 const CONNECT_TIMEOUT_MS = 5000;
 
+/** No connection could be opened. The message can name the host, so it is for logs and not for responses. */
+export class DatabaseUnavailableError extends Error {
+  constructor({ message, code }: NodeJS.ErrnoException) {
+    super(message || String(code));
+  }
+}
+
 export function connectDatabase(url: string, log: Logger): Database {
   const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true });
   const noteLoss = (error: Error) => log.warn({ reason: error.message }, 'Lost a connection to PostgreSQL');
   // Node ends the process on an 'error' event that nobody hears. The pool repeats those of its idle clients.
   pool.on('connect', (client) => client.on('error', noteLoss));
   pool.on('error', () => undefined);
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  async function connect() {
+    try {
+      return await pool.connect();
+    } catch (error) {
+      throw new DatabaseUnavailableError(error as Error);
+    }
+  }
+  const dialect = new PostgresDialect({ pool: { connect, end: () => pool.end(), options: pool.options } });
+  return new Kysely({ dialect });
 }

@@ -2,6 +2,7 @@ import type { ErrorAnswer } from '@train-times/core/api/common';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
+import { DatabaseUnavailableError } from '../database/connect.ts';
 import { FeedUnavailable } from '../feeds/feed-unavailable.ts';
 
 const STATUS_BY_CODE = {
@@ -39,6 +40,7 @@ function toApiError(error: Error & Partial<FastifyError>): ApiError {
   const { statusCode = 500, message } = error;
   if (error instanceof ApiError) return error;
   if (error instanceof FeedUnavailable) return new ApiError('unavailable', `Live data is unavailable: ${message}.`);
+  if (error instanceof DatabaseUnavailableError) return new ApiError('unavailable', 'The database is unavailable.');
   if (statusCode === 413) return tooLarge();
   return statusCode < 500 ? new ApiError('malformed', message) : new ApiError('internal', 'The server went wrong.');
 }

@@ -63,16 +63,20 @@ test('SIGTERM under continuous load sends no error response', async () => {
   expect(await server.exitCode).toBe(0);
 });
 
-test('departures are served while PostgreSQL is unreachable', async () => {
+test.each([
+  ['/departures?station=KGX', 200],
+  ['/entitlement', 503],
+])('%s responds %i while PostgreSQL is unreachable', async (path, expectedStatus) => {
+  const request = { headers: { 'x-install-id': randomUUID() } };
   const proxy = await startDatabaseProxy(await testDatabaseUrl());
   onTestFinished(proxy.close);
   const { server, url } = await startProcess({ DATABASE_URL: proxy.url });
-  await fetchStatus(`${url}/entitlement`, { headers: { 'x-install-id': randomUUID() } });
+  await fetchStatus(`${url}/entitlement`, request);
 
   proxy.cut();
   await expect.poll(() => server.output, POLL_OPTIONS).toContain('Lost a connection to PostgreSQL');
 
-  expect(await fetchStatus(`${url}/departures?station=KGX`)).toBe(200);
+  expect(await fetchStatus(url + path, request)).toBe(expectedStatus);
 });
 
 test.each([
