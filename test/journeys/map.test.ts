@@ -99,7 +99,7 @@ test('offline, the map says so and draws no train until it is back', async ({ op
 
 test('a map that cannot be downloaded says so, and leaves the other tabs working', async ({ open }) => {
   const page = await open();
-  await page.route('**/*MapCanvas*', (route) => route.abort());
+  await page.route('**/*spatial-chunk*', (route) => route.abort());
   await page.getByRole('tab', { name: 'Map' }).click();
   await page.getByText('This screen did not load').waitFor();
   expect(await page.getByRole('tab', { name: 'Departures' }).count()).toBe(1);

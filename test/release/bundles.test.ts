@@ -63,3 +63,10 @@ test('expo-iap is in the phone bundles only', () => {
 test.each(['ios', 'android'])('the %s bundle has its own widget service', (platform) => {
   expect(listSources(`${platform}/*`)).toContain(`/app/src/platform/widgets/device-widgets.${platform}.ts`);
 });
+
+// Inline requires turn `const alias = imported` into a plain require, which resolves to the CommonJS build.
+test.each(PLATFORMS)('the %s bundle has no module in both its ES and its CommonJS build', (platform) => {
+  const removeFormat = (path) => path.replace(/\.[cm]?js$/, '').replace(/\/(esm|cjs|module|commonjs)\//, '/');
+  const builds = Map.groupBy(new Set(listSources(`${platform}/*`)), removeFormat);
+  expect([...builds.values()].filter((paths) => paths.length > 1)).toEqual([]);
+});

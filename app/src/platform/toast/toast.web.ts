@@ -1,8 +1,8 @@
-import { toast as webToast } from 'sonner';
-import type { ShowAlertToast, Toast } from './types';
+import { toast } from 'sonner';
+import type { ShowAlertToast } from './types';
 
-export const toast: Toast = webToast;
+export { toast };
 
 export const showAlertToast: ShowAlertToast = (title, options) => {
-  webToast(title, { ...options, invert: true });
+  toast(title, { ...options, invert: true });
 };
