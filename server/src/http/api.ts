@@ -23,6 +23,8 @@ export type Api = ReturnType<typeof createFastify>;
 function createFastify(settings: Settings, log: FastifyBaseLogger) {
   return Fastify({
     loggerInstance: log,
+    // Requests are not logged, so a child logger for each would be wasted work.
+    childLoggerFactory: () => log,
     // An address beside a station is a record of where somebody was.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies ?? false,

@@ -1,6 +1,7 @@
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 import { hash } from 'node:crypto';
+import type { IncomingHttpHeaders, OutgoingHttpHeaders } from 'node:http';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 // Higher qualities save a few percent more, and take many times as long.
@@ -16,6 +17,15 @@ const COMPRESSORS = {
 type Encoding = keyof typeof COMPRESSORS;
 const ENCODINGS = Object.keys(COMPRESSORS) as Encoding[];
 
+/** Node sends a Latin-1 string in the same write as the headers, which beats a Buffer until the copy is large. */
+const MAX_STRING_BODY_BYTES = 14 * 1024;
+
+interface Variant {
+  readonly status: number;
+  readonly headers: Readonly<Record<string, string>>;
+  readonly body: string | Buffer;
+}
+
 export const fingerprint = (text: string): string => hash('sha1', text, 'base64url').slice(0, 16);
 
 /** JSON that is serialised once and compressed once an encoding, however often it is sent. */
@@ -23,7 +33,7 @@ export class PreparedAnswer {
   readonly bytes: Buffer;
   private readonly tag: string;
   private readonly headers: Readonly<Record<string, string>>;
-  private readonly compressed: Partial<Record<Encoding, Buffer>> = {};
+  private readonly variants: Partial<Record<Encoding | 'identity', Variant>> = {};
 
   /** Answers of the same `substance` share an ETag, so a caller who has one is not sent another. */
   constructor(json: string, headers: Readonly<Record<string, string>>, substance = json) {
@@ -32,20 +42,27 @@ export class PreparedAnswer {
     this.headers = { ...headers, etag: `W/${this.tag}`, vary: 'Accept-Encoding' };
   }
 
+  /** Writes to the raw response, since nothing is left for Fastify to serialise. */
   send(reply: FastifyReply): void {
-    const asked = reply.request.headers;
-    void reply.headers(this.headers);
-    if (asked['if-none-match']?.includes(this.tag)) {
-      void reply.code(304).send();
-      return;
-    }
-    const encoding = negotiate(asked['accept-encoding'] ?? '', ENCODINGS);
-    if (encoding) void reply.header('content-encoding', encoding);
-    void reply.type('application/json; charset=utf-8').send(encoding ? this.compress(encoding) : this.bytes);
+    const { status, headers, body } = this.selectVariant(reply.request.headers);
+    const allHeaders = Object.assign(reply.getHeaders(), headers) as OutgoingHttpHeaders;
+    reply.hijack().raw.writeHead(status, allHeaders).end(body, 'latin1');
   }
 
-  private compress(encoding: Encoding): Buffer {
-    // Copied, because zlib's result is a view of a far larger buffer that it would keep alive.
-    return (this.compressed[encoding] ??= Buffer.from(COMPRESSORS[encoding](this.bytes)));
+  private selectVariant(requestHeaders: IncomingHttpHeaders): Variant {
+    if (requestHeaders['if-none-match']?.includes(this.tag)) return { status: 304, headers: this.headers, body: '' };
+    const encoding = negotiate(requestHeaders['accept-encoding'] ?? '', ENCODINGS) ?? 'identity';
+    return (this.variants[encoding] ??= this.buildVariant(encoding));
+  }
+
+  private buildVariant(encoding: Encoding | 'identity'): Variant {
+    const bytes = encoding === 'identity' ? this.bytes : COMPRESSORS[encoding](this.bytes);
+    const headers = {
+      ...this.headers,
+      ...(encoding !== 'identity' && { 'content-encoding': encoding }),
+      'content-type': 'application/json; charset=utf-8',
+      'content-length': String(bytes.length),
+    };
+    return { status: 200, headers, body: bytes.length <= MAX_STRING_BODY_BYTES ? bytes.toString('latin1') : bytes };
   }
 }
