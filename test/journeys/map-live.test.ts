@@ -51,9 +51,9 @@ test('the camera follows a tracked train until the map is dragged', async ({ ope
   expect(await isHeld()).toBe(true);
 
   await map.drag({ x: 100, y: 200 }, { x: 80, y: 0 });
-  await page.getByRole('switch', { name: 'Follow', checked: false }).waitFor();
+  await page.getByRole('switch', { name: 'Keep in view', checked: false }).waitFor();
   await expect.poll(isHeld).toBe(false);
-  await page.getByRole('switch', { name: 'Follow' }).click();
+  await page.getByRole('switch', { name: 'Keep in view' }).click();
   await expect.poll(isHeld).toBe(true);
 });
 

@@ -101,7 +101,7 @@ test('a link to a service follows it, with a card that leads to its details', as
     createPositionsAnswer(url.searchParams.has('service') ? [running({ lateMinutes: 3, isLive: false })] : [], NOW);
   await openMap(byService, { path: '/map?service=brighton' });
   expect(Math.abs(markers()[0].x - SIZE.width / 2)).toBeLessThan(3);
-  expect(screen.getByRole('switch', { name: 'Follow' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Keep in view' })).toBeChecked();
   for (const words of [
     'Brighton',
     '1A23 · Southern',

@@ -47,7 +47,7 @@ export const TrainCard = observer(function TrainCard({ store, train }: { store: 
         <View style={styles.row}>
           <Chip
             role="switch"
-            label="Follow"
+            label="Keep in view"
             glyph={LocateFixed}
             isOn={store.isFollowing}
             onPress={() => store.toggleFollowing()}

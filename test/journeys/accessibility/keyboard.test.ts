@@ -73,5 +73,5 @@ test('a train on the map opens from the list, and Escape closes its card', async
   await activate(rows(page, /^Train to/).first());
   await rows(page, 'Service details').waitFor();
   await page.keyboard.press('Escape');
-  await expect.poll(() => page.getByRole('region').count()).toBe(0);
+  await expect.poll(() => rows(page, 'Service details').count()).toBe(0);
 });
