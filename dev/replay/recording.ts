@@ -76,7 +76,9 @@ export class Recording implements PushPortFeed {
         else if (values.push(message) === BATCH_SIZE) yield { values: values.splice(0), commit };
       }
     }
-    yield { values: [...values, `<Pport ts="${toIso(this.at)}"><FailureResp code="HBOK"/></Pport>`], commit };
-    this.played.resolve(undefined);
+    yield {
+      values: [...values, `<Pport ts="${toIso(this.at)}"><FailureResp code="HBOK"/></Pport>`],
+      commit: () => commit().then(() => this.played.resolve(undefined)),
+    };
   }
 }

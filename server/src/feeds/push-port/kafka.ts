@@ -14,7 +14,7 @@ export interface KafkaSettings {
 /** Kafka allows a record with no value. */
 type KafkaRecord = Pick<Message, 'partition' | 'commit'> & { readonly value?: string };
 
-export const MAX_BATCH = 5000;
+export const MAX_BATCH = 1000;
 /** How long the group waits for a server that has died before its successor is given the topic. */
 const SESSION_TIMEOUT_MS = 10_000;
 

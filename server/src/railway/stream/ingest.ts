@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS, type Clock } from '@train-times/core/time/instant
 import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import type { PushPortFeed } from '../../feeds/push-port/feed.ts';
+import { coalesceBatches } from './coalesce-batches.ts';
 import { Draft, type Change } from './draft.ts';
 import { loadDailyFile, loadSnapshot } from './load-files.ts';
 import { eachInSlices } from './pace.ts';
@@ -35,12 +36,14 @@ function changesTo({ state, store, clock, log, signal }: IngestParts): Change {
     });
 }
 
-async function consume({ feed, signal }: IngestParts, change: Change): Promise<void> {
+async function consume({ feed, state, signal }: IngestParts, change: Change): Promise<void> {
   // A consumer can stall without failing, and Darwin is never quiet for long.
   const silence = new AbortController();
   const watchdog = setTimeout(() => silence.abort(), LONGEST_SILENCE_MS);
   try {
-    for await (const batch of feed.messages(AbortSignal.any([signal, silence.signal]))) {
+    const batches = feed.messages(AbortSignal.any([signal, silence.signal]));
+    // A batch size proportional to the train count keeps the cost per message constant as the railway grows.
+    for await (const batch of coalesceBatches(batches, () => state.trainCount / 2)) {
       await change((draft) => eachInSlices(batch.values, (value) => draft.addMessage(value)));
       await batch.commit();
       watchdog.refresh();

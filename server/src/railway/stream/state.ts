@@ -52,6 +52,10 @@ export class StreamState {
     }
   }
 
+  get trainCount(): number {
+    return this.trains.size;
+  }
+
   train(rid: string): PackedTrain | undefined {
     return this.trains.get(rid);
   }
