@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { FirstLaunch } from '../safety/FirstLaunch';
 import { AppFrame } from '../shell/AppFrame';
+import { ScreenFocusProvider } from '../shell/ScreenFocusProvider';
 
 export { CrashScreen as ErrorBoundary } from '../shell/CrashScreen';
 
@@ -11,7 +12,10 @@ export default function RootLayout() {
   return (
     <AppFrame>
       <FirstLaunch>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack
+          screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
+          screenOptions={{ headerShown: false }}
+        />
       </FirstLaunch>
     </AppFrame>
   );
