@@ -44,6 +44,7 @@ export async function createServer(serverParts: ServerParts): Promise<Api> {
 
   const api = await createApi(settings, clock, log);
   registerMetrics(api, sources.getFeedHealth);
+  api.addHook('preValidation', parts.answers.sendIfCached);
   departuresRoute(api, parts);
   serviceRoute(api, parts);
   positionsRoute(api, parts, clock);

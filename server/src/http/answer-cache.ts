@@ -1,15 +1,16 @@
 import { GENERATED_AT_HEADER } from '@train-times/core/api/common';
 import { MINUTE_MS, SECOND_MS, toIso, type Clock, type Instant } from '@train-times/core/time/instant';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, preValidationHookHandler } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { isDeepStrictEqual } from 'node:util';
 import type { Sourced } from '../railway/source.ts';
 import { PreparedAnswer } from './prepared-answer.ts';
 import { createSaturationCheck } from './saturation.ts';
 
-const MAX_BYTES = 64 * 1024 * 1024;
+const MAX_BYTES = 256 * 1024 * 1024;
 /** Counted for each answer besides its JSON, so that a flood of tiny ones is bounded too. */
 const OVERHEAD_BYTES = 2048;
+const RECIPE_BYTES = 512;
 /** How long an answer is sent without asking its source whether anything has changed. */
 const UNCHECKED_MS = SECOND_MS;
 /** Load shedding: a saturated server with this many entries revalidates each one less often, instead of queueing. */
@@ -17,6 +18,7 @@ const OVERLOAD = { minEntryCount: 500, uncheckedMs: 30 * SECOND_MS };
 /** Phones always ask, conditionally. A CDN may answer them for a few seconds. */
 const CACHE_CONTROL = 'public, max-age=0, s-maxage=5';
 
+/** Must depend only on the request's URL. */
 interface Recipe<T> {
   /** Names the answer among those of every route. */
   readonly key: string;
@@ -28,6 +30,8 @@ interface Recipe<T> {
   /** Changes whenever there is news for `read`, and is far cheaper to ask. Null where the source cannot tell. */
   readonly revision?: () => number | null;
 }
+
+type ReusePolicy = Pick<Recipe<unknown>, 'key' | 'reuseMs' | 'revision'>;
 
 interface Entry {
   readonly answer: PreparedAnswer;
@@ -61,6 +65,11 @@ export class AnswerCache {
     ttlResolution: SECOND_MS,
   });
 
+  private readonly recipesByUrl = new LRUCache<string, ReusePolicy>({
+    maxSize: MAX_BYTES / 16,
+    sizeCalculation: (_, url) => url.length + RECIPE_BYTES,
+  });
+
   constructor(clock: Clock, isSaturated = createSaturationCheck()) {
     this.clock = clock;
     this.isSaturated = isSaturated;
@@ -68,11 +77,20 @@ export class AnswerCache {
 
   async send<T>(reply: FastifyReply, recipe: Recipe<T>): Promise<void> {
     const answer = this.unchanged(recipe) ?? (await this.shareRenewal(recipe));
+    this.recipesByUrl.set(reply.request.url, recipe);
     answer.send(reply);
   }
 
+  /** A `preValidation` hook. It answers a URL that has been served before without validating it again. */
+  readonly sendIfCached: preValidationHookHandler = (request, reply, done) => {
+    const recipe = request.method === 'GET' && this.recipesByUrl.get(request.url);
+    const answer = recipe && this.unchanged(recipe);
+    if (answer) answer.send(reply);
+    else done();
+  };
+
   /** An answer that can be sent without reading its source. Never a stale one: its feed may be back. */
-  private unchanged<T>({ key, reuseMs, revision }: Recipe<T>): PreparedAnswer | null {
+  private unchanged({ key, reuseMs, revision }: ReusePolicy): PreparedAnswer | null {
     const entry = this.entries.get(key);
     if (!entry || entry.source.stale) return null;
     const now = this.clock.now();

@@ -27,7 +27,8 @@ export class StreamState {
   notices: readonly Heard<Notice>[] = [];
   reference = new Reference(emptyReference());
   private readonly trains = new Map<string, PackedTrain>();
-  private readonly ridsByKey = new Map<string, Set<string>>();
+  /** By TIPLOC or headcode key, then by rid. */
+  private readonly trainsByKey = new Map<string, Map<string, PackedTrain>>();
   private changes = 0;
   /** The count of changes when anything under a key, or any of `KEYS` but the status, last changed. */
   private readonly lastChanges = new Map<string, number>();
@@ -90,8 +91,7 @@ export class StreamState {
   private trainsUnder(keys: readonly string[], period: Period): PackedTrain[] {
     const found = new Set<PackedTrain>();
     for (const key of keys) {
-      for (const rid of this.ridsByKey.get(key) ?? []) {
-        const train = this.trains.get(rid)!;
+      for (const train of this.trainsByKey.get(key)?.values() ?? []) {
         if (runsDuring(train, period)) found.add(train);
       }
     }
@@ -103,15 +103,15 @@ export class StreamState {
     this.trains.set(train.rid, train);
     this.noteChange(train.keys);
     for (const rid of train.partners ?? []) this.noteChange(this.trains.get(rid)?.keys ?? '');
-    if (known?.keys === train.keys) return;
-    if (known) this.unindex(known);
+    if (known && known.keys !== train.keys) this.unindex(known);
     for (const key of train.keys.split(' ')) {
-      this.ridsByKey.set(key, (this.ridsByKey.get(key) ?? new Set<string>()).add(train.rid));
+      const trainsByRid = this.trainsByKey.get(key) ?? new Map<string, PackedTrain>();
+      this.trainsByKey.set(key, trainsByRid.set(train.rid, train));
     }
   }
 
   private unindex({ rid, keys }: PackedTrain): void {
     this.noteChange(keys);
-    for (const key of keys.split(' ')) this.ridsByKey.get(key)?.delete(rid);
+    for (const key of keys.split(' ')) this.trainsByKey.get(key)?.delete(rid);
   }
 }
