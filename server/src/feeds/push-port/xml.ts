@@ -5,12 +5,18 @@ import type { XmlText } from './feed.ts';
 /** A snapshot is many documents end to end. Without their declarations, they make one well-formed fragment. */
 const DECLARATIONS = /<\?xml\s[^<>]*>/g;
 
+/** Bounds the memory of one top-level item. The largest real one is the whole incident list. */
+const MAX_ELEMENTS_PER_ITEM = 250_000;
+
 function createParser(found: Element[]) {
   const parser = new SaxesParser({ fragment: true, xmlns: false });
   const open: Element[] = [];
+  let elementCount = 0;
   const addText = (text: string) => open.at(-1)?.children.push(text);
 
   parser.on('opentag', ({ name, attributes }) => {
+    elementCount = open.length === 0 ? 1 : elementCount + 1;
+    if (elementCount > MAX_ELEMENTS_PER_ITEM) throw new Error(`An XML item has over ${MAX_ELEMENTS_PER_ITEM} elements`);
     const element: Element = { name: name.slice(name.indexOf(':') + 1), attributes, children: [] };
     open.at(-1)?.children.push(element);
     if (open.length === 0 && WRAPPERS.has(element.name)) found.push(element);
