@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { describeError } from '@train-times/server/describe-error';
 import pg from 'pg';
 
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
@@ -26,10 +27,7 @@ export async function requirePostgres(): Promise<void> {
   try {
     await administer('select 1');
   } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
-    console.error(
-      `Cannot reach PostgreSQL (${message || String(code)}): start it, or set DATABASE_URL to its address.`,
-    );
+    console.error(`Cannot reach PostgreSQL (${describeError(error)}): start it, or set DATABASE_URL to its address.`);
     process.exit(1);
   }
 }

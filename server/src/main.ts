@@ -3,16 +3,12 @@ import { sql } from 'kysely';
 import { pino } from 'pino';
 import { connectDatabase } from './database/connect.ts';
 import { migrate } from './database/migrate.ts';
+import { describeError } from './describe-error.ts';
 import { createServer } from './server.ts';
 import { exitWithError, readSettingsOrExit } from './startup.ts';
 
 /** Long enough for a request that is waiting on a feed to be answered. */
 const SHUTDOWN_GRACE_MS = 20_000;
-
-function describeError(error: unknown): string {
-  const { message, code } = error as NodeJS.ErrnoException;
-  return message || String(code);
-}
 
 const settings = readSettingsOrExit();
 const log = pino({ level: settings.logLevel });

@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { describeError } from '../describe-error.ts';
 
 /** Each part of the server declares the tables that it owns, with `$extendTables`. */
 export type Database = Kysely<object>;
@@ -8,11 +9,7 @@ export type Database = Kysely<object>;
 const CONNECT_TIMEOUT_MS = 5000;
 
 /** No connection could be opened. The message can name the host, so it is for logs and not for responses. */
-export class DatabaseUnavailableError extends Error {
-  constructor({ message, code }: NodeJS.ErrnoException) {
-    super(message || String(code));
-  }
-}
+export class DatabaseUnavailableError extends Error {}
 
 export function connectDatabase(url: string, log: Logger): Database {
   const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true });
@@ -24,7 +21,7 @@ export function connectDatabase(url: string, log: Logger): Database {
     try {
       return await pool.connect();
     } catch (error) {
-      throw new DatabaseUnavailableError(error as Error);
+      throw new DatabaseUnavailableError(describeError(error));
     }
   }
   const dialect = new PostgresDialect({ pool: { connect, end: () => pool.end(), options: pool.options } });

@@ -1,3 +1,5 @@
+import { describeError } from '../describe-error.ts';
+
 /** A check of one configured input. `run` resolves to a summary of what it read, and rejects with what is wrong. */
 export interface Check {
   /** The setting, or the prefix of the settings, that configures the input. */
@@ -17,7 +19,6 @@ export async function runCheck({ name, run }: Check): Promise<CheckResult> {
   try {
     return { name, state: 'ok', detail: await run() };
   } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
-    return { name, state: 'FAILED', detail: message || String(code) };
+    return { name, state: 'FAILED', detail: describeError(error) };
   }
 }

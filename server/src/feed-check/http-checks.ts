@@ -5,6 +5,7 @@ import type { Feed } from '../feeds/feed.ts';
 import type { Feeds } from '../feeds/feeds.ts';
 import { parseIncidents } from '../feeds/knowledgebase/incidents.ts';
 import { parseServiceIndicator } from '../feeds/knowledgebase/service-indicator.ts';
+import { requestKnowledgebaseFile } from '../feeds/knowledgebase/transport.ts';
 import { marketplaceTransport } from '../feeds/live-boards/marketplace.ts';
 import { parseBoard, parseDetails, type Board } from '../feeds/live-boards/parse.ts';
 import { soapTransport } from '../feeds/live-boards/soap.ts';
@@ -60,13 +61,11 @@ export function createHttpChecks(feeds: Feeds, clock: Clock): Check[] {
     RAIL_SOAP: (feed) => checkBoard(soapTransport(feed), clock),
     async RAIL_INCIDENTS(feed) {
       const context = { now: clock.now(), affected: new AffectedStations(stations) };
-      const incidents = await feed.request({ headers: { 'x-apikey': feed.key } }, (xml) =>
-        parseIncidents(xml, context),
-      );
+      const incidents = await requestKnowledgebaseFile(feed, (xml) => parseIncidents(xml, context));
       return `${incidents.length} incidents`;
     },
     async RAIL_STATUS(feed) {
-      const operators = await feed.request({ headers: { 'x-apikey': feed.key } }, parseServiceIndicator);
+      const operators = await requestKnowledgebaseFile(feed, parseServiceIndicator);
       return `${operators.length} operators`;
     },
     async RAIL_SNAPSHOT(feed) {

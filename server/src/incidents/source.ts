@@ -6,6 +6,7 @@ import type { Feed } from '../feeds/feed.ts';
 import type { Feeds } from '../feeds/feeds.ts';
 import { parseIncidents } from '../feeds/knowledgebase/incidents.ts';
 import { parseServiceIndicator } from '../feeds/knowledgebase/service-indicator.ts';
+import { requestKnowledgebaseFile } from '../feeds/knowledgebase/transport.ts';
 import { LINE_INCIDENT_PREFIX, parseLineStatus, type LineReport } from '../feeds/tfl/status.ts';
 import type { TflTransport } from '../feeds/tfl/transport.ts';
 import type { Sourced } from '../railway/source.ts';
@@ -22,7 +23,7 @@ const LINES_REFRESH_MS = MINUTE_MS;
 const LINE_STATUS = { path: '/Line/Mode/tube/Status', query: { detail: 'true' } };
 
 const marketplaceFile = <T>(feed: Feed | null, parse: (xml: string) => Promise<T>) =>
-  feed && (() => feed.request({ headers: { 'x-apikey': feed.key } }, parse));
+  feed && (() => requestKnowledgebaseFile(feed, parse));
 
 const standing = (reports: Report[]) => reports.filter(({ withdrawn }) => !withdrawn).map(({ incident }) => incident);
 const reportsOf = (lines: LineReport[]) => lines.flatMap(({ report }) => report ?? []);
