@@ -1,5 +1,6 @@
-import { MINUTE_MS, type Instant } from '../time/instant.ts';
-import type { Run } from './run.ts';
+import { LRUCache } from 'lru-cache';
+import { MINUTE_MS, toIso, type Instant } from '../time/instant.ts';
+import type { Run, TimingPoint } from './run.ts';
 
 /**
  * Names a rail service by what the public timetable says of one of its calls. Every source knows those facts, so an id
@@ -21,6 +22,11 @@ export interface ServiceRef {
 export const NO_CODE = 'ZZZ';
 const ID = /^([A-Z]{3})-(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)Z-([A-Z0-9]{2})-([A-Z]{3})-([A-Z]{3})(?:-([2-9]|[1-9]\d))?$/;
 
+const timestampCache = new LRUCache<Instant, string>({
+  max: 3000,
+  memoMethod: (instant) => `${toIso(instant).slice(0, 16).replace(/[-:]/g, '')}Z`,
+});
+
 const codeOf = (crs: string | null | undefined) => (crs && /^[A-Z]{3}$/.test(crs) ? crs : NO_CODE);
 
 /** Null where the point is not a timetabled call at a station. */
@@ -28,20 +34,20 @@ export function serviceRefOf(run: Run, index: number): ServiceRef | null {
   const point = run.points[index];
   const bookedAt = point?.departure?.booked ?? point?.arrival?.booked;
   if (!point?.crs || bookedAt == null) return null;
-  const onward = run.points.slice(index + 1).filter(({ kind }) => kind === 'call');
+  const isOnwardCall = ({ kind }: TimingPoint, otherIndex: number) => otherIndex > index && kind === 'call';
   return {
     crs: point.crs,
     bookedAt: bookedAt - (bookedAt % MINUTE_MS),
     operatorCode: /^[A-Z0-9]{2}$/.test(run.operatorCode) ? run.operatorCode : 'ZZ',
-    nextCrs: codeOf((onward[0] ?? point).crs),
-    lastCrs: codeOf((onward.at(-1) ?? point).crs),
+    nextCrs: codeOf((run.points.find(isOnwardCall) ?? point).crs),
+    lastCrs: codeOf((run.points.findLast(isOnwardCall) ?? point).crs),
   };
 }
 
 /** For example `KGX-20270107T1000Z-GR-YRK-EDB`. */
 export function formatServiceId(ref: ServiceRef): string {
-  const minute = new Date(ref.bookedAt).toISOString().slice(0, 16).replace(/[-:]/g, '');
-  return [ref.crs, `${minute}Z`, ref.operatorCode, ref.nextCrs, ref.lastCrs, ref.ordinal].filter(Boolean).join('-');
+  const id = [ref.crs, timestampCache.memo(ref.bookedAt), ref.operatorCode, ref.nextCrs, ref.lastCrs].join('-');
+  return ref.ordinal ? `${id}-${ref.ordinal}` : id;
 }
 
 export function parseServiceId(id: string): ServiceRef | null {

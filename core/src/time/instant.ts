@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 /** Milliseconds since the Unix epoch. */
 export type Instant = number;
 
@@ -10,8 +12,11 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+// Rail times are whole minutes, so the same few recur, and `toISOString` is ten times slower than a look-up.
+const isoCache = new LRUCache<Instant, string>({ max: 3000, memoMethod: (instant) => new Date(instant).toISOString() });
+
 export function toIso(instant: Instant): string;
 export function toIso(instant: Instant | null): string | null;
 export function toIso(instant: Instant | null): string | null {
-  return instant === null ? null : new Date(instant).toISOString();
+  return instant === null ? null : isoCache.memo(instant);
 }
