@@ -18,6 +18,7 @@ import { stationsRoute } from './http/routes/stations.ts';
 import { registerSubscriptionRoutes } from './http/routes/subscriptions.ts';
 import { trainsRoute } from './http/routes/trains.ts';
 import { registerWidgetRoute } from './http/routes/widget.ts';
+import { retainTickObject } from './next-tick-workaround.ts';
 import type { Settings } from './settings.ts';
 import { openSources } from './sources.ts';
 import { openSubscriptions } from './subscriptions/subscriptions.ts';
@@ -37,6 +38,7 @@ export interface ServerParts {
 /** The whole server, ready to listen. */
 export async function createServer(serverParts: ServerParts): Promise<Api> {
   const { settings, clock, db, log } = serverParts;
+  retainTickObject();
   const sources = openSources(serverParts);
   logDisabledFeeds(sources.getFeedHealth(), log);
   const subscriptions = await openSubscriptions(settings.subscriptions, { db, clock, log });
@@ -44,7 +46,7 @@ export async function createServer(serverParts: ServerParts): Promise<Api> {
 
   const api = await createApi(settings, clock, log);
   registerMetrics(api, sources.getFeedHealth);
-  api.addHook('preValidation', parts.answers.sendIfCached);
+  api.addHook('onRequest', parts.answers.sendIfCached);
   departuresRoute(api, parts);
   serviceRoute(api, parts);
   positionsRoute(api, parts, clock);

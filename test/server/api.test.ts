@@ -62,6 +62,28 @@ test("a web page on any origin can read an answer, a refusal and the server's ti
   }
 });
 
+test('a preflight request is allowed the headers that it names', async () => {
+  const { server } = await start();
+  const { status, headers } = await fetch(`${server.url}/entitlement`, {
+    method: 'OPTIONS',
+    headers: {
+      origin: 'https://app.example',
+      'access-control-request-method': 'GET',
+      'access-control-request-headers': 'x-install-id',
+    },
+  });
+  expect(status).toBe(204);
+  expect(headers.get('access-control-allow-origin')).toBe('*');
+  expect(headers.get('access-control-allow-headers')).toBe('x-install-id');
+});
+
+test('a HEAD request gets the headers of the GET and no body', async () => {
+  const { server } = await start();
+  const response = await fetch(server.url + SERVICE, { method: 'HEAD' });
+  expect([response.status, await response.text()]).toEqual([200, '']);
+  expect(response.headers.get('etag')).toBe((await server.get(SERVICE)).headers.get('etag'));
+});
+
 describe('feed answers', () => {
   test('are the same in each encoding', async () => {
     const { server } = await start();
@@ -131,5 +153,24 @@ describe('the rate limit', () => {
   test('counts each caller behind a trusted proxy', async () => {
     const { server } = await start({ RATE_LIMIT_PER_MINUTE: '1', TRUSTED_PROXIES: '127.0.0.1, 10.0.0.0/8' });
     expect(await statusesFrom(server, ['192.0.2.1', '192.0.2.2', '192.0.2.9, 192.0.2.1'])).toEqual([200, 200, 429]);
+  });
+
+  test.each([
+    ['2001:db8:0:1::1', '2001:DB8:0:1:ffff::2', 429],
+    ['2001:db8:0:1::1', '2001:db8:0:2::1', 200],
+    ['192.0.2.1', '::ffff:192.0.2.1', 429],
+    ['::ffff:192.0.2.1', '::ffff:192.0.2.2', 200],
+    ['fe80::1%eth0.1', 'fe80::2', 429],
+    ['not:an:address', 'not:an:address', 429],
+  ])('after %s has reached the limit, %s gets %i', async (firstAddress, secondAddress, expectedStatus) => {
+    const { server } = await start({ RATE_LIMIT_PER_MINUTE: '1', TRUSTED_PROXIES: '127.0.0.1' });
+    expect(await statusesFrom(server, [firstAddress, secondAddress])).toEqual([200, expectedStatus]);
+  });
+
+  test('can be read by a web page', async () => {
+    const { server } = await start({ RATE_LIMIT_PER_MINUTE: '1' });
+    await server.get(SERVICE);
+    const { status, headers } = await server.get(SERVICE);
+    expect([status, headers.get('access-control-allow-origin')]).toEqual([429, '*']);
   });
 });

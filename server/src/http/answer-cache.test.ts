@@ -6,7 +6,10 @@ import { AnswerCache } from './answer-cache.ts';
 function setUp(revision, isSaturated = false) {
   const source = { now: 0, value: 'first', revision, reads: 0 };
   const answers = new AnswerCache({ now: () => source.now }, () => isSaturated);
-  const server = Fastify().get('/:key', ({ params }, reply) =>
+  const server = Fastify()
+    .decorate('getHttpDate', () => '')
+    .addHook('onRequest', answers.sendIfCached);
+  server.get('/:key', ({ params }, reply) =>
     answers.send(reply, {
       key: params.key,
       read: async () => {
@@ -46,15 +49,34 @@ test('a clock that is set back does not keep an answer', async () => {
 });
 
 test.each([
-  { isSaturated: false, elapsedMs: 1000, expected: 'second' },
-  { isSaturated: true, elapsedMs: 29_000, expected: 'first' },
-  { isSaturated: true, elapsedMs: 30_000, expected: 'second' },
+  { isSaturated: false, cachedMegabytes: 20, intervalMs: 1000 },
+  { isSaturated: true, cachedMegabytes: 1, intervalMs: 1000 },
+  { isSaturated: true, cachedMegabytes: 20, intervalMs: 10_000 },
+  { isSaturated: true, cachedMegabytes: 80, intervalMs: 30_000 },
 ])(
-  'with 500 entries, saturated: $isSaturated, serves the $expected value after $elapsedMs ms',
-  async ({ isSaturated, elapsedMs, expected }) => {
+  'with $cachedMegabytes MB cached and saturated: $isSaturated, an update is served after $intervalMs ms',
+  async ({ isSaturated, cachedMegabytes, intervalMs }) => {
     const { source, askAt } = setUp(1, isSaturated);
-    for (let key = 0; key < 500; key++) await askAt(0, key);
+    await askAt(0);
+    source.value = 'x'.repeat(cachedMegabytes * 1e6);
+    await askAt(0, 'large');
+
     Object.assign(source, { value: 'second', revision: 2 });
-    expect(await askAt(elapsedMs, 0)).toMatchObject({ value: expected });
+    expect(await askAt(intervalMs - 100)).toMatchObject({ value: 'first' });
+    expect(await askAt(intervalMs + 100)).toMatchObject({ value: 'second' });
   },
 );
+
+test('URLs with the same key share one answer', async () => {
+  const { source, askAt } = setUp(1);
+  await askAt(0, 'board');
+  await askAt(0, 'board?unused=1');
+  expect(source.reads).toBe(1);
+});
+
+test('an answer rebuilt through one URL replaces it for the others', async () => {
+  const { askAt } = setUp(1);
+  await askAt(0, 'board');
+  await askAt(6000, 'board?unused=1');
+  expect(await askAt(6500, 'board')).toMatchObject({ madeAt: 6000 });
+});

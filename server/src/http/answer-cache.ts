@@ -1,6 +1,6 @@
 import { GENERATED_AT_HEADER } from '@train-times/core/api/common';
 import { MINUTE_MS, SECOND_MS, toIso, type Clock, type Instant } from '@train-times/core/time/instant';
-import type { FastifyReply, preValidationHookHandler } from 'fastify';
+import type { FastifyReply, onRequestHookHandler } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { isDeepStrictEqual } from 'node:util';
 import type { Sourced } from '../railway/source.ts';
@@ -10,11 +10,11 @@ import { createSaturationCheck } from './saturation.ts';
 const MAX_BYTES = 256 * 1024 * 1024;
 /** Counted for each answer besides its JSON, so that a flood of tiny ones is bounded too. */
 const OVERHEAD_BYTES = 2048;
-const RECIPE_BYTES = 512;
 /** How long an answer is sent without asking its source whether anything has changed. */
-const UNCHECKED_MS = SECOND_MS;
-/** Load shedding: a saturated server with this many entries revalidates each one less often, instead of queueing. */
-const OVERLOAD = { minEntryCount: 500, uncheckedMs: 30 * SECOND_MS };
+const MIN_REVALIDATION_INTERVAL_MS = SECOND_MS;
+const MAX_REVALIDATION_INTERVAL_MS = 30 * SECOND_MS;
+/** Load shedding: a saturated server lengthens the interval until it rebuilds no more than this, instead of queueing. */
+const SATURATED_REBUILD_BYTES_PER_MS = 2000;
 /** Phones always ask, conditionally. A CDN may answer them for a few seconds. */
 const CACHE_CONTROL = 'public, max-age=0, s-maxage=5';
 
@@ -24,21 +24,21 @@ interface Recipe<T> {
   readonly key: string;
   readonly read: () => Promise<Sourced<T>>;
   /** Makes the answer, but for `stale` and `generatedAt`. */
-  readonly present: (value: T, now: Instant) => object;
+  readonly present: (value: T, now: Instant) => object | Promise<object>;
   /** How long what `present` made holds good while `read` gives an equal value. */
   readonly reuseMs: number;
   /** Changes whenever there is news for `read`, and is far cheaper to ask. Null where the source cannot tell. */
   readonly revision?: () => number | null;
 }
 
-type ReusePolicy = Pick<Recipe<unknown>, 'key' | 'reuseMs' | 'revision'>;
-
-interface Entry {
+interface Entry extends Pick<Recipe<unknown>, 'reuseMs' | 'revision'> {
+  /** Of the request that it was built for. */
+  readonly url: string;
   readonly answer: PreparedAnswer;
   readonly source: Sourced<unknown>;
-  readonly madeAt: Instant;
-  checkedAt: Instant;
-  revision: number | null;
+  readonly builtAt: Instant;
+  validatedAt: Instant;
+  validatedRevision: number | null;
 }
 
 const isWithin = (spanMs: number, then: Instant, now: Instant) => now >= then && now - then < spanMs;
@@ -55,19 +55,17 @@ function prepare(body: object, source: Sourced<unknown>): PreparedAnswer {
 export class AnswerCache {
   private readonly clock: Clock;
   private readonly isSaturated: () => boolean;
-  private readonly renewals = new Map<string, Promise<PreparedAnswer>>();
-  private readonly entries = new LRUCache<string, Entry>({
+  private readonly pendingRefreshes = new Map<string, Promise<PreparedAnswer>>();
+  private readonly entriesByUrl = new Map<string, Entry>();
+  private readonly entriesByKey = new LRUCache<string, Entry>({
     maxSize: MAX_BYTES,
-    sizeCalculation: ({ answer }) => answer.bytes.length + OVERHEAD_BYTES,
+    sizeCalculation: ({ url, answer }) => url.length + answer.json.length + OVERHEAD_BYTES,
     // Only to let go of the runs behind answers that nobody asks for any more.
     ttl: MINUTE_MS,
     ttlAutopurge: true,
     ttlResolution: SECOND_MS,
-  });
-
-  private readonly recipesByUrl = new LRUCache<string, ReusePolicy>({
-    maxSize: MAX_BYTES / 16,
-    sizeCalculation: (_, url) => url.length + RECIPE_BYTES,
+    dispose: ({ url }) => this.entriesByUrl.delete(url),
+    onInsert: (entry) => this.entriesByUrl.set(entry.url, entry),
   });
 
   constructor(clock: Clock, isSaturated = createSaturationCheck()) {
@@ -76,57 +74,59 @@ export class AnswerCache {
   }
 
   async send<T>(reply: FastifyReply, recipe: Recipe<T>): Promise<void> {
-    const answer = this.unchanged(recipe) ?? (await this.shareRenewal(recipe));
-    this.recipesByUrl.set(reply.request.url, recipe);
+    const entry = this.entriesByKey.get(recipe.key);
+    const answer = entry && this.revalidate(entry) ? entry.answer : await this.refreshOnce(recipe, reply.request.url);
     answer.send(reply);
   }
 
-  /** A `preValidation` hook. It answers a URL that has been served before without validating it again. */
-  readonly sendIfCached: preValidationHookHandler = (request, reply, done) => {
-    const recipe = request.method === 'GET' && this.recipesByUrl.get(request.url);
-    const answer = recipe && this.unchanged(recipe);
-    if (answer) answer.send(reply);
+  /** An `onRequest` hook. It answers a URL that has been served before without parsing its parameters again. */
+  readonly sendIfCached: onRequestHookHandler = (request, reply, done) => {
+    const entry = request.method === 'GET' && this.entriesByUrl.get(request.url);
+    if (entry && this.revalidate(entry)) entry.answer.send(reply);
     else done();
   };
 
-  /** An answer that can be sent without reading its source. Never a stale one: its feed may be back. */
-  private unchanged({ key, reuseMs, revision }: ReusePolicy): PreparedAnswer | null {
-    const entry = this.entries.get(key);
-    if (!entry || entry.source.stale) return null;
+  /** Whether an entry can be sent without reading its source. Never a stale one: its feed may be back. */
+  private revalidate(entry: Entry): boolean {
+    if (entry.source.stale) return false;
     const now = this.clock.now();
-    if (isWithin(UNCHECKED_MS, entry.checkedAt, now)) return entry.answer;
-    if (this.isOverloaded() && isWithin(OVERLOAD.uncheckedMs, entry.checkedAt, now)) return entry.answer;
-    if (entry.revision === null || entry.revision !== revision?.() || !isWithin(reuseMs, entry.madeAt, now))
-      return null;
-    entry.checkedAt = now;
-    return entry.answer;
+    if (isWithin(this.getRevalidationIntervalMs(), entry.validatedAt, now)) return true;
+    const isUnchanged = entry.validatedRevision !== null && entry.validatedRevision === entry.revision?.();
+    if (!isUnchanged || !isWithin(entry.reuseMs, entry.builtAt, now)) return false;
+    entry.validatedAt = now;
+    return true;
   }
 
-  private isOverloaded(): boolean {
-    return this.entries.size >= OVERLOAD.minEntryCount && this.isSaturated();
+  private getRevalidationIntervalMs(): number {
+    if (!this.isSaturated()) return MIN_REVALIDATION_INTERVAL_MS;
+    const intervalMs = this.entriesByKey.calculatedSize / SATURATED_REBUILD_BYTES_PER_MS;
+    return Math.min(MAX_REVALIDATION_INTERVAL_MS, Math.max(MIN_REVALIDATION_INTERVAL_MS, intervalMs));
   }
 
-  private shareRenewal<T>(recipe: Recipe<T>): Promise<PreparedAnswer> {
-    const renewal = this.renewals.get(recipe.key) ?? this.renew(recipe).finally(() => this.renewals.delete(recipe.key));
-    this.renewals.set(recipe.key, renewal);
-    return renewal;
+  /** Concurrent requests for a key share one refresh. */
+  private refreshOnce<T>(recipe: Recipe<T>, url: string): Promise<PreparedAnswer> {
+    const { key } = recipe;
+    const pending =
+      this.pendingRefreshes.get(key) ?? this.refresh(recipe, url).finally(() => this.pendingRefreshes.delete(key));
+    this.pendingRefreshes.set(key, pending);
+    return pending;
   }
 
-  private async renew<T>(recipe: Recipe<T>): Promise<PreparedAnswer> {
-    const { key, read, present, reuseMs } = recipe;
-    const revision = recipe.revision?.() ?? null;
+  private async refresh<T>({ key, read, present, reuseMs, revision }: Recipe<T>, url: string): Promise<PreparedAnswer> {
+    const validatedRevision = revision?.() ?? null;
     const source = await read();
     const now = this.clock.now();
-    const old = this.entries.get(key);
-    const isReusable = old && isWithin(reuseMs, old.madeAt, now) && old.source.stale === source.stale;
+    const old = this.entriesByKey.get(key);
+    const isReusable = old && isWithin(reuseMs, old.builtAt, now) && old.source.stale === source.stale;
     // Runs never change, so the comparison stops at each one that is the same object.
     if (isReusable && isDeepStrictEqual(old.source.value, source.value)) {
-      old.checkedAt = now;
-      old.revision = revision;
+      old.validatedAt = now;
+      old.validatedRevision = validatedRevision;
       return old.answer;
     }
-    const answer = prepare(present(source.value, now), source);
-    this.entries.set(key, { answer, source, madeAt: now, checkedAt: now, revision });
+    const answer = prepare(await present(source.value, now), source);
+    const entry = { url, answer, source, reuseMs, revision, builtAt: now, validatedAt: now, validatedRevision };
+    this.entriesByKey.set(key, entry);
     return answer;
   }
 }

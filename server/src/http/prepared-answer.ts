@@ -1,68 +1,94 @@
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 import { hash } from 'node:crypto';
-import type { IncomingHttpHeaders, OutgoingHttpHeaders } from 'node:http';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import type { IncomingHttpHeaders } from 'node:http';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { CORS_HEADERS } from './common-headers.ts';
 
 // Higher qualities save a few percent more, and take many times as long.
 const BROTLI_QUALITY = 5;
 
+const brotliCompressAsync = promisify(brotliCompress);
+
+/** They run in the thread pool. */
 const COMPRESSORS = {
-  br: (bytes: Buffer) =>
-    brotliCompressSync(bytes, {
-      params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY, [constants.BROTLI_PARAM_SIZE_HINT]: bytes.length },
+  br: (json: string) =>
+    brotliCompressAsync(json, {
+      params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY, [constants.BROTLI_PARAM_SIZE_HINT]: json.length },
     }),
-  gzip: (bytes: Buffer) => gzipSync(bytes),
+  gzip: promisify(gzip),
 };
-type Encoding = keyof typeof COMPRESSORS;
-const ENCODINGS = Object.keys(COMPRESSORS) as Encoding[];
+type Compression = keyof typeof COMPRESSORS;
+type Encoding = Compression | 'identity';
+const COMPRESSIONS = Object.keys(COMPRESSORS) as Compression[];
 
 /** Node sends a Latin-1 string in the same write as the headers, which beats a Buffer until the copy is large. */
 const MAX_STRING_BODY_BYTES = 14 * 1024;
 
 interface Variant {
   readonly status: number;
-  readonly headers: Readonly<Record<string, string>>;
+  /** Names and values alternate, as `writeHead` takes them. */
+  readonly rawHeaders: readonly string[];
   readonly body: string | Buffer;
 }
 
 export const fingerprint = (text: string): string => hash('sha1', text, 'base64url').slice(0, 16);
 
+function writeVariant({ raw, server }: FastifyReply, { status, rawHeaders, body }: Variant): void {
+  raw.writeHead(status, [...rawHeaders, 'date', server.getHttpDate()]).end(body, 'latin1');
+}
+
 /** JSON that is serialised once and compressed once an encoding, however often it is sent. */
 export class PreparedAnswer {
-  readonly bytes: Buffer;
+  readonly json: string;
   private readonly tag: string;
-  private readonly headers: Readonly<Record<string, string>>;
-  private readonly variants: Partial<Record<Encoding | 'identity', Variant>> = {};
+  private readonly rawHeaders: readonly string[];
+  private readonly variants: Partial<Record<Encoding, Variant | Promise<Variant>>> = {};
 
   /** Answers of the same `substance` share an ETag, so a caller who has one is not sent another. */
   constructor(json: string, headers: Readonly<Record<string, string>>, substance = json) {
-    this.bytes = Buffer.from(json);
+    this.json = json;
     this.tag = `"${fingerprint(substance)}"`;
-    this.headers = { ...headers, etag: `W/${this.tag}`, vary: 'Accept-Encoding' };
+    const allHeaders = { ...CORS_HEADERS, ...headers, etag: `W/${this.tag}`, vary: 'Accept-Encoding' };
+    this.rawHeaders = Object.entries(allHeaders).flat();
   }
 
   /** Writes to the raw response, since nothing is left for Fastify to serialise. */
   send(reply: FastifyReply): void {
-    const { status, headers, body } = this.selectVariant(reply.request.headers);
-    const allHeaders = Object.assign(reply.getHeaders(), headers) as OutgoingHttpHeaders;
-    reply.hijack().raw.writeHead(status, allHeaders).end(body, 'latin1');
+    const variant = this.selectVariant(reply.request.headers);
+    reply.hijack();
+    if (variant instanceof Promise) {
+      variant
+        .then((built) => writeVariant(reply, built))
+        .catch((error: unknown) => {
+          reply.log.error({ err: error }, 'Failed to compress or write a response');
+          reply.raw.destroy();
+        });
+    } else {
+      writeVariant(reply, variant);
+    }
   }
 
-  private selectVariant(requestHeaders: IncomingHttpHeaders): Variant {
-    if (requestHeaders['if-none-match']?.includes(this.tag)) return { status: 304, headers: this.headers, body: '' };
-    const encoding = negotiate(requestHeaders['accept-encoding'] ?? '', ENCODINGS) ?? 'identity';
-    return (this.variants[encoding] ??= this.buildVariant(encoding));
+  private selectVariant(requestHeaders: IncomingHttpHeaders): Variant | Promise<Variant> {
+    if (requestHeaders['if-none-match']?.includes(this.tag)) {
+      return { status: 304, rawHeaders: this.rawHeaders, body: '' };
+    }
+    const encoding = negotiate(requestHeaders['accept-encoding'] ?? '', COMPRESSIONS) ?? 'identity';
+    return (this.variants[encoding] ??= this.buildVariant(encoding).then((built) => (this.variants[encoding] = built)));
   }
 
-  private buildVariant(encoding: Encoding | 'identity'): Variant {
-    const bytes = encoding === 'identity' ? this.bytes : COMPRESSORS[encoding](this.bytes);
-    const headers = {
-      ...this.headers,
+  private async buildVariant(encoding: Encoding): Promise<Variant> {
+    const bytes = encoding === 'identity' ? Buffer.from(this.json) : await COMPRESSORS[encoding](this.json);
+    const contentHeaders = {
       ...(encoding !== 'identity' && { 'content-encoding': encoding }),
       'content-type': 'application/json; charset=utf-8',
       'content-length': String(bytes.length),
     };
-    return { status: 200, headers, body: bytes.length <= MAX_STRING_BODY_BYTES ? bytes.toString('latin1') : bytes };
+    return {
+      status: 200,
+      rawHeaders: [...this.rawHeaders, ...Object.entries(contentHeaders).flat()],
+      body: bytes.length <= MAX_STRING_BODY_BYTES ? bytes.toString('latin1') : bytes,
+    };
   }
 }

@@ -1,6 +1,6 @@
 import { minutesBetween, minutesLate } from '@train-times/core/railway/lateness';
 import type { Run, Timing } from '@train-times/core/railway/run';
-import type { Instant } from '@train-times/core/time/instant';
+import { toIso, type Instant } from '@train-times/core/time/instant';
 
 export interface Report {
   /** Into the run's points. */
@@ -23,6 +23,11 @@ function lastReportOf({ points }: Run): Report | null {
     if (arrival?.actual) return { index, event: 'arrived', at: arrival.actual };
   }
   return null;
+}
+
+/** A report in its API form. */
+export function describeReport({ points }: Run, report: Report | null) {
+  return report && { name: points[report.index]!.name, event: report.event, at: toIso(report.at) };
 }
 
 function reportedTiming({ points }: Run, { index, event }: Report): Timing {

@@ -34,5 +34,5 @@ export interface RailSource {
   /** One whole service, or null if there is none such. */
   service(ref: ServiceRef): Promise<Sourced<ServiceCall> | null>;
   /** Every passenger train now running, each seen from its first call. Null where the source cannot know them all. */
-  runningTrains(): Sourced<readonly Call[]> | null;
+  runningTrains(): Promise<Sourced<readonly Call[]> | null>;
 }

@@ -2,14 +2,14 @@ import type { ServiceDetail, TrainSummary } from '@train-times/core/api/service'
 import { minutesLate } from '@train-times/core/railway/lateness';
 import type { Call } from '@train-times/core/railway/run';
 import { expectedText, leaving, pointOf, reaching, scheduledText } from '@train-times/core/railway/timings';
-import { toIso, type Instant } from '@train-times/core/time/instant';
+import type { Instant } from '@train-times/core/time/instant';
 import { destinationNameOf, originOf } from './board.ts';
-import { progressOf } from './progress.ts';
+import { describeReport, progressOf } from './progress.ts';
 
 export function trainSummaryOf(call: Call, now: Instant): TrainSummary {
   const { run } = call;
   const origin = originOf(call);
-  const { lastReport: report, lateMinutes, isDelayUnknown } = progressOf(run, now);
+  const { lastReport, lateMinutes, isDelayUnknown } = progressOf(run, now);
   return {
     serviceId: call.serviceId,
     headcode: run.headcode,
@@ -17,7 +17,7 @@ export function trainSummaryOf(call: Call, now: Instant): TrainSummary {
     scheduled: scheduledText(leaving(origin)),
     originName: origin.name,
     destinationName: destinationNameOf(call),
-    lastReport: report && { name: run.points[report.index]!.name, event: report.event, at: toIso(report.at) },
+    lastReport: describeReport(run, lastReport),
     lateMinutes,
     isDelayUnknown,
   };

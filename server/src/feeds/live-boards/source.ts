@@ -43,8 +43,8 @@ class LiveBoards implements RailSource {
     return followed && { ...followed, value: followed.value.call };
   }
 
-  runningTrains(): null {
-    return null;
+  runningTrains(): Promise<null> {
+    return Promise.resolve(null);
   }
 
   async trainsAround(crs: string): Promise<Sourced<readonly Call[]>> {
@@ -81,5 +81,5 @@ export function createLiveBoards(feeds: Feeds, callsPerMonth: number, clock: Clo
   const transport = transportFor(feeds);
   if (transport) return new LiveBoards(new Darwin(transport, new CallBudget(callsPerMonth, clock), clock));
   const refuse = () => Promise.reject(new FeedUnavailable('the rail feed is off'));
-  return { departures: refuse, trainsAround: refuse, service: refuse, runningTrains: () => null };
+  return { departures: refuse, trainsAround: refuse, service: refuse, runningTrains: () => Promise.resolve(null) };
 }

@@ -71,7 +71,10 @@ export function positionsRoute(api: Api, { answers, stations, rail }: RouteParts
     return answers.send(reply, {
       key: `positions area ${area}`,
       read: census,
-      present: (calls, now) => ({ positions: tracker.markersWithin(bounds, calls, now), offersAllTrains: true }),
+      present: async (calls, now) => ({
+        positions: await tracker.markersWithin(bounds, calls, now),
+        offersAllTrains: true,
+      }),
       reuseMs: CENSUS_EVERY_MS,
     });
   }

@@ -18,7 +18,7 @@ export function trainsRoute(api: Api, { answers, rail }: RouteParts): void {
   api.get('/trains', { schema }, ({ query: { headcode } }, reply) =>
     answers.send(reply, {
       key: `trains ${headcode}`,
-      read: () => Promise.resolve(rail.trainsWithHeadcode(headcode)),
+      read: () => rail.trainsWithHeadcode(headcode),
       present: (calls, now) => ({ trains: calls.map((call) => trainSummaryOf(call, now)) }),
       reuseMs: 15 * SECOND_MS,
     }),

@@ -9,6 +9,8 @@ import {
 } from '@train-times/core/estimate/runs.fixtures';
 import { decodePath, lengthMetres, poseAlong } from '@train-times/core/geometry/path';
 import { distanceMetres } from '@train-times/core/geometry/place';
+import { blankWhereabouts, locate, prepareMotion } from '@train-times/core/motion/motion';
+import * as fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 import { bundledGeography } from './geography.ts';
 import { routeOf } from './route.ts';
@@ -87,11 +89,24 @@ describe('Tracker', () => {
     expect(kmAt(dueAt('10:10'), '10:07')).toBe(7);
   });
 
-  it('lists in an area the trains that are in it or about to enter', () => {
+  it('gives a trajectory that passes through the position and lasts three minutes more', () => {
+    const tracker = new Tracker(geography);
+    const calls = [callOf(dueAt('10:10'))];
+    fc.assert(
+      fc.property(fc.integer({ min: at('10:00'), max: at('10:10') }), (now) => {
+        const [position] = tracker.positions(calls, now);
+        const motion = prepareMotion(position.trajectory);
+        expect(distanceMetres(locate(motion, now, blankWhereabouts()), position)).toBeLessThan(5);
+        expect(motion.times.at(-1)).toBeGreaterThanOrEqual(now + 180_000);
+      }),
+    );
+  });
+
+  it('lists in an area the trains that are in it or about to enter', async () => {
     const beyondSixKm = { south: 52.054, west: -2, north: 53, east: 0 };
     const markersAt = (clock) => new Tracker(geography).markersWithin(beyondSixKm, [callOf(dueAt('10:10'))], at(clock));
-    expect(markersAt('10:04')).toEqual([]);
-    expect(markersAt('10:05:30').map((marker) => trainMarker.parse(marker).runKey)).toEqual(['one']);
+    expect(await markersAt('10:04')).toEqual([]);
+    expect((await markersAt('10:05:30')).map((marker) => trainMarker.parse(marker).runKey)).toEqual(['one']);
   });
 });
 

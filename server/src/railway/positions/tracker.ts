@@ -6,6 +6,7 @@ import { blankWhereabouts, locate } from '@train-times/core/motion/motion';
 import type { Call, Run } from '@train-times/core/railway/run';
 import { MINUTE_MS, type Instant } from '@train-times/core/time/instant';
 import { leaving, likelyAt, pointOf } from '@train-times/core/railway/timings';
+import { eachInSlices } from '../stream/pace.ts';
 import { markerOf, positionOf } from './position.ts';
 
 /** Places trains on the track. Each run is estimated once, and that serves until there is news of it. */
@@ -26,14 +27,16 @@ export class Tracker {
   }
 
   /** Those of the trains that are in an area, or will be before the caller asks again. */
-  markersWithin(area: Bounds, calls: readonly Call[], now: Instant): TrainMarker[] {
+  async markersWithin(area: Bounds, calls: readonly Call[], now: Instant): Promise<TrainMarker[]> {
     const at = blankWhereabouts();
     const isNear = ({ motion }: Estimate) =>
       contains(area, locate(motion, now, at)) || contains(area, locate(motion, now + MINUTE_MS, at));
-    return calls.flatMap((call) => {
+    const markers: TrainMarker[] = [];
+    await eachInSlices(calls, (call) => {
       const estimate = this.shownEstimate(call.run, now);
-      return estimate && isNear(estimate) ? markerOf(call, estimate, now) : [];
+      if (estimate && isNear(estimate)) markers.push(markerOf(call, estimate, now));
     });
+    return markers;
   }
 
   private shownEstimate(run: Run, now: Instant): Estimate | null {

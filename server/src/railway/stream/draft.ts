@@ -66,7 +66,7 @@ export class Draft {
       records.push({ key, body: JSON.stringify(value), expiresAt });
 
     await eachInSlices(this.edits, ([rid, edits]) => {
-      const known = this.state.train(rid);
+      const known = this.state.getTrain(rid);
       const before = known ? unpack(known) : { rid, firstHeardAt: this.now };
       const after = edits.reduce((train, edit) => edit(train), before);
       const packed = after !== before && pack(after);

@@ -43,7 +43,7 @@ async function consume({ feed, state, signal }: IngestParts, change: Change): Pr
   try {
     const batches = feed.messages(AbortSignal.any([signal, silence.signal]));
     // A batch size proportional to the train count keeps the cost per message constant as the railway grows.
-    for await (const batch of coalesceBatches(batches, () => state.trainCount / 2)) {
+    for await (const batch of coalesceBatches(batches, () => state.trains.size / 2)) {
       await change((draft) => eachInSlices(batch.values, (value) => draft.addMessage(value)));
       await batch.commit();
       watchdog.refresh();

@@ -6,14 +6,16 @@ import { readMadeAt, readSentAt } from '../../feeds/push-port/read-updates.ts';
 import { streamXml } from '../../feeds/push-port/xml.ts';
 import type { Change } from './draft.ts';
 import { eachInSlices } from './pace.ts';
-import type { Period, StreamState } from './state.ts';
+import type { StreamState } from './state.ts';
+import type { Period } from './train-index.ts';
 import { FROM_TIMETABLE, withoutNewsBefore, withUpdate, type Train } from './train.ts';
 
 /** Few enough that live messages never wait long behind a national file. */
 const ITEMS_PER_CHANGE = 250;
 const REMEMBERED_FILES = 100;
 
-const ridsDuring = (state: StreamState, period: Period) => new Set(state.trainsDuring(period).map(({ rid }) => rid));
+const ridsDuring = (state: StreamState, period: Period) =>
+  new Set(state.trains.findByPeriod(period).map(({ train }) => train.rid));
 
 /** Stores a file's items in batches. `note` sees each one first. */
 async function addAll(items: AsyncIterable<Element>, sentAt: Instant, change: Change, note: (item: Element) => void) {

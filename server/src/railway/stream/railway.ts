@@ -47,11 +47,11 @@ export class Railway implements RailSource {
     return lastKnown && ((await this.findFurtherOn(lastKnown.value, ref)) ?? lastKnown);
   }
 
-  runningTrains(): Sourced<readonly Call[]> | null {
+  async runningTrains(): Promise<Sourced<readonly Call[]> | null> {
     return this.stream?.isComplete() ? this.stream.runningTrains() : null;
   }
 
-  trainsWithHeadcode(headcode: string): Sourced<readonly Call[]> {
+  trainsWithHeadcode(headcode: string): Promise<Sourced<readonly Call[]>> {
     return this.requireStream().trainsWithHeadcode(headcode);
   }
 

@@ -33,7 +33,7 @@ export class Replica {
     this.running = repeat('follow the database', LONGEST_RECONNECT_WAIT_MS, supervision, () =>
       this.follow().finally(() => (this.role = 'connecting')),
     );
-    this.pruning = setInterval(() => this.state.prune(parts.clock.now()), MINUTE_MS);
+    this.pruning = setInterval(() => this.state.trains.removeExpired(parts.clock.now()), MINUTE_MS);
   }
 
   /** Why the state cannot be taken for the whole railway, or null if it can. */

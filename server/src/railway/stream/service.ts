@@ -1,11 +1,17 @@
 import type { Call, Run, TimingPoint } from '@train-times/core/railway/run';
 import { formatServiceId, serviceRefOf } from '@train-times/core/railway/service-id';
+import { likelyAt, plannedAt, reaching } from '@train-times/core/railway/timings';
+import type { Instant } from '@train-times/core/time/instant';
 import { liveAssociations, portionsOf, stopIndexOf, throughPointsOf, type FindTrain } from './associations.ts';
 import { announcedDestinations } from './destinations.ts';
 import type { Reference } from './reference.ts';
 import type { ShownTrain, Stop } from './shown.ts';
 
 export interface StationCall {
+  readonly crs: string;
+  /** The booked minute in the service id. */
+  readonly bookedAt: Instant;
+  readonly service: Service;
   readonly call: Call;
   /** The train's own, so that one which ends here by joining another has no departure. */
   readonly point: TimingPoint;
@@ -14,12 +20,14 @@ export interface StationCall {
 /** A train that may be shown, as a run and as calls. */
 export interface Service {
   readonly run: Run;
+  /** The earlier of its booked and its actual or expected start. */
+  readonly startsAt: Instant;
   /** In running order. */
   readonly calls: readonly StationCall[];
   /** The rids of the services whose train, or a part of it, makes this one. */
   readonly formedFrom: readonly string[];
-  /** Its last call before it forms each later service, by that one's rid. */
-  readonly handovers: readonly { readonly rid: string; readonly call: Call | undefined }[];
+  /** Where it forms each later service, by that one's rid. */
+  readonly handovers: readonly { readonly rid: string; readonly pointIndex: number }[];
 }
 
 function runOf(train: ShownTrain, find: FindTrain, reference: Reference): Run {
@@ -40,7 +48,9 @@ function runOf(train: ShownTrain, find: FindTrain, reference: Reference): Run {
   };
 }
 
-function callOf(run: Run, index: number, { point, visit, report }: Stop, reference: Reference): StationCall | null {
+function buildStationCall(service: Service, index: number, stop: Stop, reference: Reference): StationCall | null {
+  const { run } = service;
+  const { point, visit, report } = stop;
   const ref = point.kind === 'call' && point.tiploc === run.points[index]?.tiploc && serviceRefOf(run, index);
   if (!ref) return null;
   // A reason given for a location overrides the train's.
@@ -53,21 +63,34 @@ function callOf(run: Run, index: number, { point, visit, report }: Stop, referen
     index,
     destinations: announcedDestinations(run, index, visit.falseDestination, reference),
   };
-  return { call, point };
+  return { crs: ref.crs, bookedAt: ref.bookedAt, service, call, point };
 }
 
-export function serviceOf(train: ShownTrain, find: FindTrain, reference: Reference): Service {
+export function buildService(train: ShownTrain, find: FindTrain, reference: Reference): Service {
   const run = runOf(train, find, reference);
-  const calls = train.stops.flatMap((stop, index) => callOf(run, index, stop, reference) ?? []);
-  return {
+  const start = reaching(run.points[0]!);
+  const calls: StationCall[] = [];
+  const service = {
     run,
+    startsAt: Math.min(plannedAt(start), likelyAt(start)),
     calls,
     formedFrom: liveAssociations(train, 'other', ['forms', 'divides']).map(({ main }) => main.rid),
-    handovers: liveAssociations(train, 'main', ['forms', 'divides']).map(({ main, other }) => {
-      const index = stopIndexOf(train, main);
-      return { rid: other.rid, call: calls.findLast(({ call }) => call.index <= index)?.call };
-    }),
+    handovers: liveAssociations(train, 'main', ['forms', 'divides']).map(({ main, other }) => ({
+      rid: other.rid,
+      pointIndex: stopIndexOf(train, main),
+    })),
   };
+  train.stops.forEach((stop, index) => {
+    const call = buildStationCall(service, index, stop, reference);
+    if (call) calls.push(call);
+  });
+  return service;
+}
+
+/** The last call that a service makes before its train forms the service `rid`. */
+export function findHandoverCall({ calls, handovers }: Service, rid: string): Call | undefined {
+  const handover = handovers.find((candidate) => candidate.rid === rid);
+  return handover && calls.findLast(({ call }) => call.index <= handover.pointIndex)?.call;
 }
 
 /** Where passengers can first board it. */

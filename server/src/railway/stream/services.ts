@@ -1,85 +1,88 @@
 import type { Call } from '@train-times/core/railway/run';
 import { isReported } from '@train-times/core/railway/timings';
 import { MINUTE_MS, type Clock, type Instant } from '@train-times/core/time/instant';
-import { LRUCache } from 'lru-cache';
 import { unpack, type PackedTrain } from './packed-train.ts';
 import type { Reference } from './reference.ts';
-import { firstCallOf, serviceOf, type Service } from './service.ts';
+import { buildService, findHandoverCall, firstCallOf, type Service } from './service.ts';
 import { shown, type ShownTrain } from './shown.ts';
 import type { StreamState } from './state.ts';
+import type { TrainSlot } from './train-index.ts';
 
-interface CacheEntry {
+export interface CachedService {
   readonly service: Service | null;
   readonly reference: Reference;
-  /** The train and those that it meets, as they were, by rid. */
-  readonly sources: [string, PackedTrain | undefined][];
+  /** The other trains that the service was built from, by rid. Null for most services. */
+  readonly partners: [string, PackedTrain | undefined][] | null;
+  wasReadSincePurge: boolean;
 }
 
-const MAX_CACHED_SERVICES = 100_000;
-const IDLE_TTL_MS = 5 * MINUTE_MS;
-const PURGE_INTERVAL_MS = MINUTE_MS;
+const PURGE_INTERVAL_MS = 3 * MINUTE_MS;
 
-/** Builds services on demand, and caches each until one of its source trains changes or it has been idle too long. */
+/**
+ * Builds services on demand, and caches each until one of its source trains changes or it goes unread. They are cached
+ * in the trains' slots, because a board reads hundreds of them and a keyed cache would double its cost.
+ */
 export class Services {
   private readonly state: StreamState;
   private readonly clock: Clock;
-  private readonly cache: LRUCache<string, CacheEntry>;
   private purgedAt: Instant = 0;
 
   constructor(state: StreamState, clock: Clock) {
     this.state = state;
     this.clock = clock;
-    this.cache = new LRUCache({ max: MAX_CACHED_SERVICES, ttl: IDLE_TTL_MS, updateAgeOnGet: true, perf: clock });
   }
 
-  /** Null for a train that is unknown or must not be shown. */
-  of(rid: string): Service | null {
-    let entry = this.cache.get(rid);
-    if (!entry || !this.isCurrent(entry)) {
-      this.purgeIdleServices();
-      entry = this.buildEntry(rid);
-      this.cache.set(rid, entry);
+  /** Null for a train that must not be shown. */
+  getService(slot: TrainSlot): Service | null {
+    if (!slot.cachedService || !this.isCurrent(slot.cachedService)) {
+      this.purgeUnreadServices();
+      slot.cachedService = this.buildCachedService(slot.train);
     }
-    return entry.service;
+    slot.cachedService.wasReadSincePurge = true;
+    return slot.cachedService.service;
   }
 
   /** With the details that a service does not keep. */
-  train(rid: string): ShownTrain | null {
-    const packed = this.state.train(rid);
+  getShownTrain(rid: string): ShownTrain | null {
+    const packed = this.state.getTrain(rid);
     return packed ? shown(unpack(packed), this.state.reference) : null;
   }
 
   /** Until a service starts: the call at which the passenger service that forms it hands its train over. */
-  formedBy(rid: string): Call | undefined {
-    const service = this.of(rid);
-    if (!service || service.run.points.some(isReported)) return undefined;
-    return service.formedFrom.flatMap((earlierRid) => {
-      const earlier = this.of(earlierRid);
-      const call = earlier?.handovers.find((handover) => handover.rid === rid)?.call;
+  findHandover({ formedFrom, run }: Service): Call | undefined {
+    if (formedFrom.length === 0 || run.points.some(isReported)) return undefined;
+    return formedFrom.flatMap((earlierRid) => {
+      const slot = this.state.trains.getSlot(earlierRid);
+      const earlier = slot && this.getService(slot);
+      const call = earlier && findHandoverCall(earlier, run.key);
       // An id made at a terminus says little, and two trains can share it.
       return earlier && call ? { ...call, serviceId: (firstCallOf(earlier) ?? call).serviceId } : [];
     })[0];
   }
 
-  /** The cache's own `ttlAutopurge` would reset a timer on every read. */
-  private purgeIdleServices(): void {
+  private purgeUnreadServices(): void {
     if (this.clock.now() - this.purgedAt < PURGE_INTERVAL_MS) return;
     this.purgedAt = this.clock.now();
-    this.cache.purgeStale();
+    for (const slot of this.state.trains.getAllSlots()) {
+      if (slot.cachedService?.wasReadSincePurge) slot.cachedService.wasReadSincePurge = false;
+      else slot.cachedService = null;
+    }
   }
 
-  private isCurrent({ reference, sources }: CacheEntry): boolean {
-    return reference === this.state.reference && sources.every(([rid, train]) => this.state.train(rid) === train);
+  private isCurrent({ reference, partners }: CachedService): boolean {
+    if (reference !== this.state.reference) return false;
+    return partners?.every(([rid, train]) => this.state.getTrain(rid) === train) ?? true;
   }
 
-  private buildEntry(rid: string): CacheEntry {
+  private buildCachedService(packed: PackedTrain): CachedService {
     const { reference } = this.state;
-    const sources: CacheEntry['sources'] = [];
-    const find = (sourceRid: string) => {
-      sources.push([sourceRid, this.state.train(sourceRid)]);
-      return this.train(sourceRid);
+    const partners: CachedService['partners'] = [];
+    const findPartner = (rid: string) => {
+      partners.push([rid, this.state.getTrain(rid)]);
+      return this.getShownTrain(rid);
     };
-    const train = find(rid);
-    return { service: train && serviceOf(train, find, reference), reference, sources };
+    const train = shown(unpack(packed), reference);
+    const service = train && buildService(train, findPartner, reference);
+    return { service, reference, partners: partners.length > 0 ? partners : null, wasReadSincePurge: true };
   }
 }

@@ -5,13 +5,15 @@ import { isReported, likelyAt, pointOf, reaching } from '@train-times/core/railw
 import { HOUR_MS, MINUTE_MS, type Clock } from '@train-times/core/time/instant';
 import type { RailSource, ServiceCall, Sourced, StationCalls } from '../source.ts';
 import { formationAt, type FindPlannedFormation } from './formation.ts';
-import type { PackedTrain } from './packed-train.ts';
+import { eachInSlices } from './pace.ts';
+import { headcodeKey } from './packed-train.ts';
 import type { Replica } from './replica.ts';
 import { firstCallOf, type Service, type StationCall } from './service.ts';
 import { Services } from './services.ts';
-import type { Period, StreamState } from './state.ts';
-import { around, boardPeriod, callsAt, onBoard } from './station-calls.ts';
+import type { StreamState } from './state.ts';
+import { around, boardPeriod, collectCalls, onBoard } from './station-calls.ts';
 import { hasTheDay } from './status.ts';
+import type { Period, TrainSlot } from './train-index.ts';
 
 const RUNNING_MARGIN_MS = 10 * MINUTE_MS;
 
@@ -71,33 +73,39 @@ export class StreamSource implements RailSource {
 
   async trainsAround(crs: string): Promise<Sourced<readonly Call[]>> {
     const now = this.clock.now();
-    const calls = around(await this.listedCallsAt(crs, boardPeriod('departures', now)), now);
-    return this.sourced(calls.filter(({ run }) => !this.awaitsItsTrain(run.key)));
+    // The whole board is collected first, so that duplicate service ids get the same ordinals as they do there.
+    const calls = await this.listedCallsAt(crs, boardPeriod('departures', now));
+    const { until } = this.runningPeriod();
+    const runningCalls = calls.filter(({ service }) => service.startsAt <= until && !this.awaitsItsTrain(service));
+    return this.sourced(around(runningCalls, now));
   }
 
   async service(ref: ServiceRef): Promise<Sourced<ServiceCall> | null> {
     const period = { from: ref.bookedAt - HOUR_MS, until: ref.bookedAt + HOUR_MS };
-    const calls = (await this.callsAt(ref.crs, period)).map(({ call }) => call);
+    const calls = await this.callsAt(ref.crs, period);
     const serviceId = formatServiceId(ref);
-    const call = calls.find((one) => one.serviceId === serviceId) ?? calls.find((one) => wasKnownAs(ref, one));
-    const train = call && this.services.train(call.run.key);
+    const match =
+      calls.find(({ call }) => call.serviceId === serviceId) ?? calls.find(({ call }) => wasKnownAs(ref, call));
+    const train = match && this.services.getShownTrain(match.call.run.key);
     if (!train) return null;
 
+    const { call, service } = match;
     const formation = formationAt(
       train,
       call.index,
       await this.findPlanned(train.schedule.uid, train.schedule.startDate),
     );
-    const formedBy = this.services.formedBy(train.rid);
+    const formedBy = this.services.findHandover(service);
     return this.sourced({ ...call, serviceId, run: { ...call.run, formation }, formedBy });
   }
 
-  runningTrains(): Sourced<readonly Call[]> {
-    return this.sourced(this.runningAmong(this.state.trainsDuring(this.runningPeriod())));
+  async runningTrains(): Promise<Sourced<readonly Call[]>> {
+    return this.sourced(await this.listRunningTrains(this.state.trains.findByPeriod(this.runningPeriod())));
   }
 
-  trainsWithHeadcode(headcode: string): Sourced<readonly Call[]> {
-    return this.sourced(this.runningAmong(this.state.trainsWithHeadcode(headcode, this.runningPeriod())));
+  async trainsWithHeadcode(headcode: string): Promise<Sourced<readonly Call[]>> {
+    const slots = this.state.trains.findByKeys([headcodeKey(headcode)], this.runningPeriod());
+    return this.sourced(await this.listRunningTrains(slots));
   }
 
   private runningPeriod(): Period {
@@ -105,18 +113,20 @@ export class StreamSource implements RailSource {
   }
 
   /** In an order that all servers agree on. */
-  private runningAmong(trains: readonly PackedTrain[]): Call[] {
-    const rids = trains.map(({ rid }) => rid).sort();
-    return rids.flatMap((rid) => {
-      const service = this.services.of(rid);
-      if (service?.run.vehicle !== 'train' || hasJoinedAnother(service) || this.awaitsItsTrain(rid)) return [];
-      return firstCallOf(service) ?? [];
+  private async listRunningTrains(slots: readonly TrainSlot[]): Promise<Call[]> {
+    const calls: Call[] = [];
+    await eachInSlices(slots, (slot) => {
+      const service = this.services.getService(slot);
+      if (service?.run.vehicle !== 'train' || hasJoinedAnother(service) || this.awaitsItsTrain(service)) return;
+      const call = firstCallOf(service);
+      if (call) calls.push(call);
     });
+    return calls.sort((a, b) => (a.run.key < b.run.key ? -1 : 1));
   }
 
   /** While its carriages are still on their way as another service, there is nothing of this one to place. */
-  private awaitsItsTrain(rid: string): boolean {
-    const handover = this.services.formedBy(rid);
+  private awaitsItsTrain(service: Service): boolean {
+    const handover = this.services.findHandover(service);
     if (!handover || pointOf(handover).isCancelled) return false;
     const arrival = reaching(pointOf(handover));
     return arrival.actual === null && (arrival.isDelayUnknown || likelyAt(arrival) > this.clock.now());
@@ -131,7 +141,8 @@ export class StreamSource implements RailSource {
   }
 
   private callsAt(crs: string, period: Period): Promise<StationCall[]> {
-    return callsAt(crs, this.state.trainsCallingAt(crs, period), this.services);
+    const slots = this.state.trains.findByKeys(this.state.reference.tiplocsOf(crs), period);
+    return collectCalls(crs, slots, this.services);
   }
 
   private sourced<T>(value: T): Sourced<T> {

@@ -4,10 +4,9 @@ import { likelyAt, plannedAt } from '@train-times/core/railway/timings';
 import { HOUR_MS, MINUTE_MS, type Instant } from '@train-times/core/time/instant';
 import { nearestRailInstant } from '@train-times/core/time/rail-time';
 import { eachInSlices } from './pace.ts';
-import type { PackedTrain } from './packed-train.ts';
 import type { StationCall } from './service.ts';
 import type { Services } from './services.ts';
-import type { Period } from './state.ts';
+import type { Period, TrainSlot } from './train-index.ts';
 
 const BOARD_MS = 2 * HOUR_MS;
 /** The night's last trains have left by then, and the morning's first have not. */
@@ -16,19 +15,40 @@ const DAY_ENDS = 3 * HOUR_MS;
 const DUE_MS = MINUTE_MS;
 const JUST_GONE_MS = 10 * MINUTE_MS;
 
-/** Every call that these trains make at a station. Twins are numbered in an order that all servers agree on. */
-export async function callsAt(crs: string, trains: readonly PackedTrain[], services: Services): Promise<StationCall[]> {
-  const found: StationCall[] = [];
-  await eachInSlices(trains, ({ rid }) => {
-    for (const call of services.of(rid)?.calls ?? []) if (call.point.crs === crs) found.push(call);
-  });
+const compareStrings = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 
-  const rankOf = ({ point, call }: StationCall) => `${point.departure ? 0 : 1} ${call.run.key}`;
-  const numbered = (twin: StationCall, position: number) =>
-    position === 0 ? twin : { ...twin, call: { ...twin.call, serviceId: `${twin.call.serviceId}-${position + 1}` } };
-  return [...Map.groupBy(found, ({ call }) => call.serviceId).values()].flatMap((twins) =>
-    twins.sort((a, b) => (rankOf(a) < rankOf(b) ? -1 : 1)).map(numbered),
+/** Makes calls with the same service id adjacent, in an order that all servers agree on: departures first, then by rid. */
+function compareCalls(a: StationCall, b: StationCall): number {
+  return (
+    a.bookedAt - b.bookedAt ||
+    compareStrings(a.call.serviceId, b.call.serviceId) ||
+    Number(!a.point.departure) - Number(!b.point.departure) ||
+    compareStrings(a.call.run.key, b.call.run.key)
   );
+}
+
+/** Appends an ordinal to each repeat of a service id. */
+function numberDuplicateIds(sortedCalls: readonly StationCall[]): StationCall[] {
+  let ordinal = 1;
+  return sortedCalls.map((current, index) => {
+    const previous = sortedCalls[index - 1];
+    const { bookedAt, call } = current;
+    ordinal = previous?.bookedAt === bookedAt && previous.call.serviceId === call.serviceId ? ordinal + 1 : 1;
+    return ordinal === 1 ? current : { ...current, call: { ...call, serviceId: `${call.serviceId}-${ordinal}` } };
+  });
+}
+
+/** Every call that the trains in `slots` make at a station, each with a unique service id. */
+export async function collectCalls(
+  crs: string,
+  slots: readonly TrainSlot[],
+  services: Services,
+): Promise<StationCall[]> {
+  const calls: StationCall[] = [];
+  await eachInSlices(slots, (slot) => {
+    for (const call of services.getService(slot)?.calls ?? []) if (call.crs === crs) calls.push(call);
+  });
+  return numberDuplicateIds(calls.sort(compareCalls));
 }
 
 export function boardPeriod(kind: BoardKind, now: Instant): Period {
@@ -39,11 +59,13 @@ export function boardPeriod(kind: BoardKind, now: Instant): Period {
 type Listed = (timing: Timing, point: TimingPoint) => boolean;
 
 function list(calls: readonly StationCall[], event: 'arrival' | 'departure', until: Instant, isListed: Listed): Call[] {
-  const rows = calls.flatMap(({ call, point }) => {
+  const rows: { call: Call; bookedAt: Instant }[] = [];
+  for (const { call, point } of calls) {
     const timing = point[event];
-    return timing?.booked && timing.booked <= until && isListed(timing, point) ? { call, bookedAt: timing.booked } : [];
-  });
-  rows.sort((a, b) => a.bookedAt - b.bookedAt || (a.call.serviceId < b.call.serviceId ? -1 : 1));
+    if (timing?.booked && timing.booked <= until && isListed(timing, point))
+      rows.push({ call, bookedAt: timing.booked });
+  }
+  rows.sort((a, b) => a.bookedAt - b.bookedAt || compareStrings(a.call.serviceId, b.call.serviceId));
   return rows.map(({ call }) => call);
 }
 
