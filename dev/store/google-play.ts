@@ -62,7 +62,12 @@ export class GooglePlayStandIn implements StoreStandIn {
       if (claims?.scope !== SCOPE) return reply.code(400).send({ error: 'invalid_grant' });
       return { access_token: this.accessToken, token_type: 'Bearer', expires_in: TOKEN_LIFETIME_SECONDS };
     });
-    routes.get('/certs', () => ({ [SIGNING_KEY_ID]: exportPem(this.signingKey.publicKey) }));
+    // Google's verifier caches the keys only for the response's `max-age`.
+    routes.get('/certs', (_request, reply) =>
+      reply
+        .header('cache-control', `public, max-age=${TOKEN_LIFETIME_SECONDS}`)
+        .send({ [SIGNING_KEY_ID]: exportPem(this.signingKey.publicKey) }),
+    );
 
     routes.get(`${PURCHASES_PATH}/subscriptionsv2/tokens/:id`, this.createHandler(toSubscriptionResource));
     routes.post(

@@ -80,8 +80,8 @@ export class Ledger {
 
   /** Returns the subscriptions whose stored fields equal those of `filter`, as they stand now. */
   async findSubscriptions(filter: Partial<Subscription>): Promise<Subscription[]> {
-    const query = 'select body from sandbox_store where body @> $1';
-    const { rows } = await this.pool.query<{ body: Subscription }>(query, [filter]);
+    const query = 'select body from sandbox_store where body @> $1 and ($2::text is null or id = $2)';
+    const { rows } = await this.pool.query<{ body: Subscription }>(query, [filter, filter.id]);
     return rows.map(({ body }) => advanceSubscription(body, this.clock.now()));
   }
 

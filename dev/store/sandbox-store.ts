@@ -43,6 +43,7 @@ export async function startSandboxStore({ clock, databaseUrl, addHooks }: Sandbo
   return {
     ledger,
     standIns,
+    writeCredential,
     /** The server settings that select this store. */
     env: {
       ...standIns.apple.createSettings(url, writeCredential),

@@ -3,7 +3,7 @@ import { SECOND_MS, type Instant } from '@train-times/core/time/instant';
 import { refreshMs, SOON_REFRESH_MS } from '../feeds/live-boards/freshness.ts';
 
 /** The stream answers from memory, so a check costs no call to a feed. */
-const STREAM_INTERVAL_MS = 10 * SECOND_MS;
+export const STREAM_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Spends the live boards' budget as a board does: most often when the departure or arrival is near. */
 function getLiveBoardIntervalMs({ phase, departsAt, arrivesAt, isLive }: FollowState, now: Instant): number {
