@@ -1,5 +1,6 @@
 import type { Instant } from '@train-times/core/time/instant';
 import { sql, type Generated, type Kysely, type Selectable } from 'kysely';
+import { batchLookups } from '../database/batch-lookups.ts';
 import type { Database } from '../database/connect.ts';
 import type { PurchaseKey, PurchaseStatus } from './stores/store-client.ts';
 
@@ -80,9 +81,23 @@ async function copyInstalls(db: Kysely<Tables>, source: PurchaseKey, target: Pur
     .execute();
 }
 
+async function selectByInstalls(db: Kysely<Tables>, installIds: string[]) {
+  const rows = await db
+    .selectFrom('purchase_installs')
+    .innerJoin('purchases', 'purchases.id', 'purchase_id')
+    .leftJoin('purchases as successor', 'successor.replaced_external_id', 'purchases.external_id')
+    .select('install_id')
+    .selectAll('purchases')
+    .where((row) => row('install_id', '=', row.fn.any(row.val(installIds))))
+    .where('successor.id', 'is', null)
+    .execute();
+  return Map.groupBy(rows, (row) => row.install_id);
+}
+
 /** Purchases and the install ids that they serve. Every write is idempotent. */
 export class PurchaseRepository {
   private readonly db: Kysely<Tables>;
+  private readonly getInstallRows = batchLookups((installIds: string[]) => selectByInstalls(this.db, installIds));
 
   constructor(db: Database) {
     this.db = db.$extendTables<Tables>().$pickTables<keyof Tables>();
@@ -96,10 +111,11 @@ export class PurchaseRepository {
 
   /** Has no effect on a record with a higher `revision`. A purchase inherits the installs of the one it replaces. */
   async savePurchase(purchase: Purchase, revision: string): Promise<void> {
+    const { replacedExternalId } = purchase;
+    if (replacedExternalId === null) return upsertPurchase(this.db, purchase, revision);
     await this.db.transaction().execute(async (transaction) => {
       await upsertPurchase(transaction, purchase, revision);
-      if (purchase.replacedExternalId === null) return;
-      await copyInstalls(transaction, { ...purchase, externalId: purchase.replacedExternalId }, purchase);
+      await copyInstalls(transaction, { ...purchase, externalId: replacedExternalId }, purchase);
     });
   }
 
@@ -123,16 +139,9 @@ export class PurchaseRepository {
       .execute();
   }
 
-  /** Omits purchases that another has replaced. */
+  /** Omits purchases that another has replaced. `installId` must be in lower case. */
   async findByInstall(installId: string): Promise<Purchase[]> {
-    const rows = await this.db
-      .selectFrom('purchase_installs')
-      .innerJoin('purchases', 'purchases.id', 'purchase_id')
-      .leftJoin('purchases as successor', 'successor.replaced_external_id', 'purchases.external_id')
-      .selectAll('purchases')
-      .where('install_id', '=', installId)
-      .where('successor.id', 'is', null)
-      .execute();
+    const rows = (await this.getInstallRows(installId)) ?? [];
     return rows.map(toPurchase);
   }
 

@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@train-times/core/time/instant';
 import { describe, expect } from 'vitest';
+import { openDemo, testDatabaseUrl } from '../../../dev/demo.fixtures.ts';
 import { GRACE_PERIOD_MS } from '../../../dev/store/ledger.ts';
-import { createProResponse, FREE, PRO, STORES, test } from '../../support/subscriptions.ts';
+import { createInstall, createProResponse, FREE, PRO, requestJson, STORES, test } from '../../support/subscriptions.ts';
 
 describe.each(STORES)('%s', (store) => {
   test('a refund notification ends Pro at once', async ({ subscribe, sandbox, notify }) => {
@@ -79,4 +80,19 @@ describe.each(STORES)('%s', (store) => {
     expect(await install.getEntitlement()).toMatchObject(PRO);
     expect(sandbox.countRequests(subscription.id)).toBe(1);
   });
+});
+
+test("a purchase and a refund on one server show in another's next answer", async ({ sandbox, clock }) => {
+  const options = { clock, databaseUrl: await testDatabaseUrl(), stream: false, env: sandbox.env };
+  const [writer, reader] = [await openDemo(options), await openDemo(options)];
+  const subscription = await sandbox.buyProduct('apple');
+  const { installId, getEntitlement } = createInstall(reader);
+  expect(await getEntitlement()).toEqual(FREE);
+
+  await createInstall(writer, installId).postPurchase(subscription.receipt);
+  expect(await getEntitlement()).toMatchObject(PRO);
+
+  await sandbox.setState(subscription, 'refunded');
+  await requestJson(`${writer.url}/notifications/apple`, sandbox.standIns.apple.createNotification(subscription));
+  expect(await getEntitlement()).toEqual(FREE);
 });

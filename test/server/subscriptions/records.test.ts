@@ -41,6 +41,12 @@ test('migrating an up-to-date database keeps its purchases', async () => {
   expect(await repository.findByInstall(installId)).toEqual([purchase]);
 });
 
+test('simultaneous lookups each find only their own purchases', async () => {
+  const [first, second] = [await recordPurchase(), await recordPurchase()];
+  const lookups = [first.installId, randomUUID(), second.installId].map((id) => repository.findByInstall(id));
+  expect(await Promise.all(lookups)).toEqual([[first.purchase], [], [second.purchase]]);
+});
+
 test('a slow status from before a refund does not overwrite the refund', async () => {
   const { purchase, installId } = await recordPurchase();
   const earlierRevision = await repository.allocateRevision();
