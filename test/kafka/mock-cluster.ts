@@ -3,12 +3,13 @@ import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
-/** Builds and starts a broker with one topic of two partitions. */
-export async function startMockCluster(folder, topic) {
-  const program = join(folder, 'mock-cluster');
+/** Builds and starts a broker with one topic of two partitions. It refuses the first `unauthorizedApiKey` request. */
+export async function startMockCluster(directory, topic, unauthorizedApiKey = undefined) {
+  const program = join(directory, 'mock-cluster');
   const build = spawnSync('cc', [join(import.meta.dirname, 'mock-cluster.c'), '-lrdkafka', '-o', program]);
   if (build.status !== 0) throw new Error(`These tests need a C compiler and librdkafka-dev.\n${build.stderr ?? ''}`);
-  const broker = spawn(program, [topic], { stdio: ['pipe', 'pipe', 'inherit'] });
+  const args = unauthorizedApiKey === undefined ? [topic] : [topic, String(unauthorizedApiKey)];
+  const broker = spawn(program, args, { stdio: ['pipe', 'pipe', 'inherit'] });
   const address = String((await once(broker.stdout, 'data'))[0]).trim();
 
   return {

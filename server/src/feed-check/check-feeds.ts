@@ -3,12 +3,11 @@ import { sql } from 'kysely';
 import { pino } from 'pino';
 import { connectDatabase } from '../database/connect.ts';
 import { openFeeds } from '../feeds/feeds.ts';
-import { fetchPartitionCount } from '../feeds/push-port/kafka.ts';
-import type { PushPortSettings } from '../feeds/push-port/marketplace.ts';
 import type { Settings } from '../settings.ts';
 import { runCheck, type Check, type CheckResult } from './check.ts';
 import { checkScheduleDirectory, checkTimetableDirectory } from './file-checks.ts';
 import { createHttpChecks } from './http-checks.ts';
+import { checkGroup, checkTopic } from './kafka-checks.ts';
 
 const silentLog = pino({ level: 'silent' });
 
@@ -18,28 +17,14 @@ async function checkDatabase(url: string): Promise<string> {
   return `PostgreSQL ${rows[0]!.server_version}`;
 }
 
-/** The Kafka client wraps the useful error in `cause` and `AggregateError` layers. */
-function getRootCause(error: Error): Error {
-  const cause: unknown = error instanceof AggregateError ? error.errors.at(-1) : error.cause;
-  return cause instanceof Error ? getRootCause(cause) : error;
-}
-
-async function checkKafka(settings: PushPortSettings): Promise<string> {
-  try {
-    return `the topic has ${await fetchPartitionCount(settings)} partitions`;
-  } catch (error) {
-    const [reason] = getRootCause(error as Error).message.split('\n');
-    throw new Error(`${reason!}: check PUSH_PORT_URL, _KEY, _SECRET and _TOPIC`, { cause: error });
-  }
-}
-
 /** Checks every configured input. It writes nothing and joins no consumer group, so it is safe beside a live server. */
 export function checkFeeds(settings: Settings, clock: Clock): Promise<CheckResult[]> {
   const { databaseUrl, pushPort, scheduleDirectory } = settings;
   const checks: Check[] = [
     { name: 'DATABASE_URL', run: () => checkDatabase(databaseUrl) },
     ...createHttpChecks(openFeeds(settings.feeds, clock, silentLog), clock),
-    { name: 'PUSH_PORT', run: pushPort && (() => checkKafka(pushPort)) },
+    { name: 'PUSH_PORT', run: pushPort && (() => checkTopic(pushPort)) },
+    { name: 'PUSH_PORT_GROUP', run: pushPort && (() => checkGroup(pushPort)) },
     {
       name: 'TIMETABLE_DIRECTORY',
       run: pushPort && (() => checkTimetableDirectory(pushPort.timetableDirectory, clock)),

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Clock } from '@train-times/core/time/instant';
+import type { Clock } from '@train-times/core/time/instant';
 import { stationTable } from '@train-times/data/stations';
 import { FeedUnavailable } from '../feeds/feed-unavailable.ts';
 import type { Feed } from '../feeds/feed.ts';
@@ -7,43 +7,13 @@ import { parseIncidents } from '../feeds/knowledgebase/incidents.ts';
 import { parseServiceIndicator } from '../feeds/knowledgebase/service-indicator.ts';
 import { requestKnowledgebaseFile } from '../feeds/knowledgebase/transport.ts';
 import { marketplaceTransport } from '../feeds/live-boards/marketplace.ts';
-import { parseBoard, parseDetails, type Board } from '../feeds/live-boards/parse.ts';
 import { soapTransport } from '../feeds/live-boards/soap.ts';
-import type { Transport } from '../feeds/live-boards/transport.ts';
-import { requestSnapshotUrl } from '../feeds/push-port/snapshots.ts';
-import { parseLineStatus } from '../feeds/tfl/status.ts';
-import { TflTransport } from '../feeds/tfl/transport.ts';
 import { AffectedStations } from '../incidents/affected-stations.ts';
 import { FEED_NAMES, type FeedName } from '../settings.ts';
+import { checkBoards, checkServiceDetails } from './board-checks.ts';
 import type { Check } from './check.ts';
-
-/** Gatwick Airport has departures all night, so its board is almost never empty. */
-const BOARD_QUERY = { crs: 'GTW', numRows: 5, timeOffset: 0, timeWindow: 120 };
-const MAX_CLOCK_SKEW_MINUTES = 2;
-
-function fetchBoard(transport: Transport): Promise<Board> {
-  return transport.board('GetDepBoardWithDetails', BOARD_QUERY, (body) => parseBoard(body, 0));
-}
-
-async function checkBoard(transport: Transport, clock: Clock): Promise<string> {
-  const { generatedAt, rows } = await fetchBoard(transport);
-  const skewMinutes = Math.round(Math.abs(clock.now() - generatedAt) / MINUTE_MS);
-  if (skewMinutes > MAX_CLOCK_SKEW_MINUTES) {
-    throw new Error(`the board's time differs from the system clock by ${skewMinutes} minutes: check the clock`);
-  }
-  return `${rows.length} departures from ${BOARD_QUERY.crs}`;
-}
-
-async function checkServiceDetails(departuresFeed: Feed | null, serviceFeed: Feed): Promise<string> {
-  if (!departuresFeed) throw new Error('RAIL_SERVICE is unused without RAIL_DEPARTURES_KEY');
-  const transport = marketplaceTransport(departuresFeed, serviceFeed);
-  const board = await fetchBoard(transport).catch(() => null);
-  const row = board?.rows.at(-1);
-  if (!row) throw new Error('not checked: RAIL_DEPARTURES returned no service id to look up');
-  const details = await transport.details?.(row.darwinId, (body) => parseDetails(body, row.bookedAt));
-  if (!details) throw new Error('the feed returned no details for a service on the current board');
-  return `${details.call.run.points.length} calling points of one service`;
-}
+import { checkSnapshot } from './snapshot-check.ts';
+import { checkTfl } from './tfl-check.ts';
 
 function getAdvice(name: FeedName, { status }: FeedUnavailable): string {
   if (status === 401 || status === 403) return `check ${name}_KEY, and that it belongs to this product`;
@@ -52,13 +22,19 @@ function getAdvice(name: FeedName, { status }: FeedUnavailable): string {
   return `check ${name}_URL and the network`;
 }
 
-/** Each check makes a real request through the same transport and parser as the server. */
+/** Each check sends every kind of request that the server sends to its feed, through the server's own code. */
 export function createHttpChecks(feeds: Feeds, clock: Clock): Check[] {
   const { stations } = stationTable;
   const probes: Record<FeedName, (feed: Feed) => Promise<string>> = {
-    RAIL_DEPARTURES: (feed) => checkBoard(marketplaceTransport(feed, null), clock),
-    RAIL_SERVICE: (feed) => checkServiceDetails(feeds.RAIL_DEPARTURES, feed),
-    RAIL_SOAP: (feed) => checkBoard(soapTransport(feed), clock),
+    RAIL_DEPARTURES: (feed) => checkBoards(marketplaceTransport(feed, null), clock),
+    RAIL_SERVICE(feed) {
+      if (!feeds.RAIL_DEPARTURES) throw new Error('RAIL_SERVICE is unused without RAIL_DEPARTURES_KEY');
+      return checkServiceDetails(marketplaceTransport(feeds.RAIL_DEPARTURES, feed), clock);
+    },
+    async RAIL_SOAP(feed) {
+      const transport = soapTransport(feed);
+      return `${await checkBoards(transport, clock)}, ${await checkServiceDetails(transport, clock)}`;
+    },
     async RAIL_INCIDENTS(feed) {
       const context = { now: clock.now(), affected: new AffectedStations(stations) };
       const incidents = await requestKnowledgebaseFile(feed, (xml) => parseIncidents(xml, context));
@@ -68,16 +44,8 @@ export function createHttpChecks(feeds: Feeds, clock: Clock): Check[] {
       const operators = await requestKnowledgebaseFile(feed, parseServiceIndicator);
       return `${operators.length} operators`;
     },
-    async RAIL_SNAPSHOT(feed) {
-      // The current hour's snapshot may not exist yet.
-      await requestSnapshotUrl(feed, clock.now() - 60 * MINUTE_MS);
-      return "the previous hour's snapshot is available";
-    },
-    async TFL(feed) {
-      const parse = (body: unknown) => parseLineStatus(body, { now: clock.now(), stations });
-      const statuses = await new TflTransport(feed, clock).get({ path: '/Line/Mode/tube/Status' }, parse);
-      return `${statuses.length} lines`;
-    },
+    RAIL_SNAPSHOT: (feed) => checkSnapshot(feed, clock),
+    TFL: (feed) => checkTfl(feed, clock),
   };
 
   async function probeFeed(name: FeedName, feed: Feed): Promise<string> {

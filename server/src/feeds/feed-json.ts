@@ -1,6 +1,6 @@
 import { FeedUnavailable } from './feed-unavailable.ts';
 
-/** Validation allocates per value, so the byte limit alone does not bound memory. A real response of 4 MiB has fewer. */
+/** Validation allocates per value, so the byte limit alone does not bound memory. */
 const MAX_VALUE_COUNT = 200_000;
 
 /** Every JSON value except the root follows one of these characters. */

@@ -58,6 +58,16 @@ export async function fetchPartitionCount(settings: KafkaSettings): Promise<numb
   }
 }
 
+/** Returns a broker id, without joining the group. Kafka refuses the request unless the key may describe the group. */
+export async function fetchGroupCoordinator(settings: KafkaSettings): Promise<number> {
+  const consumer = createConsumer(settings);
+  try {
+    return await consumer.findGroupCoordinator();
+  } finally {
+    await consumer.close(true);
+  }
+}
+
 /** Reads the topic from the group's last commit, or from the oldest message kept. Any failure ends it. */
 export async function* consumeKafka(settings: KafkaSettings, signal: AbortSignal): AsyncGenerator<MessageBatch> {
   const consumer = createConsumer(settings);

@@ -18,12 +18,12 @@ function addressIn(reply: string): string {
   return address;
 }
 
-async function download(address: string, signal: AbortSignal): Promise<Readable> {
-  const response = await fetch(address, {
+export async function* downloadSnapshot(url: string, signal: AbortSignal): AsyncGenerator<string> {
+  const response = await fetch(url, {
     signal: AbortSignal.any([signal, AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS)]),
   });
   if (!response.ok || !response.body) throw new FeedUnavailable(`the snapshot's host answered HTTP ${response.status}`);
-  return Readable.fromWeb(response.body);
+  yield* readText(Readable.fromWeb(response.body));
 }
 
 /** Returns the download URL of the snapshot for the UTC hour that contains `time`. */
@@ -39,7 +39,7 @@ export function hourlySnapshots(feed: Feed, clock: Clock): PushPortFeed['snapsho
   let hourRead: Instant = 0;
 
   async function* read(hour: Instant, signal: AbortSignal) {
-    yield* readText(await download(await requestSnapshotUrl(feed, hour), signal));
+    yield* downloadSnapshot(await requestSnapshotUrl(feed, hour), signal);
     hourRead = hour;
   }
 

@@ -35,6 +35,10 @@ function parseNotices(json: unknown): StationNotice[] {
     .sort((a, b) => Number(isClosure(b)) - Number(isClosure(a)) || (b.fromDate ?? 0) - (a.fromDate ?? 0));
 }
 
+export function fetchStationNotices(tfl: TflTransport): Promise<StationNotice[]> {
+  return tfl.get({ path: PATH }, parseNotices);
+}
+
 /** TfL's notices for single stations, such as closures and lift faults. One download covers every station. */
 export class TflStationNotices {
   private readonly tfl: TflTransport | null;
@@ -63,6 +67,7 @@ export class TflStationNotices {
 
   /** A failure is cached as an empty list, so that retries do not spend the call allowance that arrivals need. */
   private async downloadNotices(): Promise<StationNotice[]> {
-    return (await this.tfl?.get({ path: PATH }, parseNotices).catch(nullIfUnavailable)) ?? [];
+    if (!this.tfl) return [];
+    return (await fetchStationNotices(this.tfl).catch(nullIfUnavailable)) ?? [];
   }
 }

@@ -2,10 +2,11 @@ import { isoInstant } from '@train-times/core/api/common';
 import type { Impact, LineStatus } from '@train-times/core/api/incidents';
 import type { Station } from '@train-times/core/api/stations';
 import { worstFirst } from '@train-times/core/incidents/relevance';
-import { toIso, type Instant } from '@train-times/core/time/instant';
+import { toIso, type Clock, type Instant } from '@train-times/core/time/instant';
 import { undergroundLines, type UndergroundLine } from '@train-times/data/underground-lines';
 import * as z from 'zod';
 import type { Report } from '../../incidents/report.ts';
+import type { TflTransport } from './transport.ts';
 
 export const LINE_INCIDENT_PREFIX = 'line-';
 const STATUS_PAGE = 'https://tfl.gov.uk/tube-dlr-overground/status/';
@@ -109,4 +110,10 @@ export function parseLineStatus(json: unknown, context: Context): LineReport[] {
   });
   if (lines.length === 0) throw new Error('No line is listed');
   return lines;
+}
+
+export function fetchLineStatus(tfl: TflTransport, stations: readonly Station[], clock: Clock): Promise<LineReport[]> {
+  // Only the detailed form says which stations are affected.
+  const request = { path: '/Line/Mode/tube/Status', query: { detail: 'true' } };
+  return tfl.get(request, (json) => parseLineStatus(json, { now: clock.now(), stations }));
 }
