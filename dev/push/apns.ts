@@ -55,8 +55,11 @@ export async function startApns(writeCredential: WriteCredential): Promise<PushS
     return validateRequest(headers, body);
   }
 
+  const failedSessions = new Set<unknown>();
   const server = createSecureServer({ key: certificate.private, cert: certificate.cert }, (request, response) => {
-    const { url, headers } = request;
+    const { url, headers, stream } = request;
+    if (inbox.fault === 'drop') failedSessions.add(stream.session);
+    if (failedSessions.has(stream.session)) return;
     const token = url.replace('/3/device/', '');
     const respond = (body: string) => {
       const rejection = getRejection(token, headers, body);

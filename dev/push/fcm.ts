@@ -45,6 +45,7 @@ export async function startFcm(writeCredential: WriteCredential): Promise<PushSt
 
   server.post(`/v1/projects/${PROJECT_ID}/messages::send`, ({ headers, body }, reply) => {
     if (headers.authorization !== `Bearer ${accessToken}`) return sendError(reply, 401, 'UNAUTHENTICATED');
+    if (inbox.fault === 'drop') return reply;
     if (inbox.fault === 'refuse') return sendError(reply, 503, 'UNAVAILABLE');
     const message = sendRequest.safeParse(body).data?.message;
     if (!message || Buffer.byteLength(JSON.stringify([message.data, message.notification])) > MAX_PAYLOAD_BYTES) {

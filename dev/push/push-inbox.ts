@@ -1,5 +1,8 @@
-/** `refuse` responds 503. `hang` accepts the push and never responds, as when a response is lost. */
-export type PushFault = 'refuse' | 'hang';
+/**
+ * `refuse` responds 503. `hang` accepts the push and never responds, as when a response is lost. `drop` neither accepts
+ * it nor responds, as when the connection has failed; that connection never recovers.
+ */
+export type PushFault = 'refuse' | 'hang' | 'drop';
 
 /** The largest payload that either service accepts. */
 export const MAX_PAYLOAD_BYTES = 4096;

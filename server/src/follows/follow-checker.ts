@@ -1,15 +1,18 @@
-import { getDueAlerts } from '@train-times/core/follow/alerts';
+import type { ServiceDetail } from '@train-times/core/api/service';
+import { getDueAlerts, type FollowAlert } from '@train-times/core/follow/alerts';
 import { getDisplayDeadline, HEARTBEAT_INTERVAL_MS } from '@train-times/core/follow/lock-screen';
 import { updateFollowState } from '@train-times/core/follow/state';
 import type { FollowState } from '@train-times/core/follow/state-schema';
 import type { Clock } from '@train-times/core/time/instant';
 import { isDeepStrictEqual } from 'node:util';
 import type { Logger } from 'pino';
-import { nullIfUnavailable } from '../feeds/feed-unavailable.ts';
 import { getNextCheckAt } from './check-schedule.ts';
-import type { FollowRepository, LeasedFollow } from './follow-repository.ts';
+import type { FollowRepository, LeasedFollow, LeaseRelease } from './follow-repository.ts';
 import type { PushResult, PushSender, PushSenders } from './push/push-sender.ts';
-import { readService, type RailParts } from './read-service.ts';
+import type { RailParts } from './read-service.ts';
+
+/** A repeat replaces the notification but can sound again, so the repeats of what may have been delivered are bounded. */
+export const MAX_UNCONFIRMED_SENDS = 5;
 
 export interface FollowParts extends RailParts {
   readonly repository: FollowRepository;
@@ -36,60 +39,69 @@ export class FollowChecker {
     this.sender = parts.senders[follow.tokens.provider]!;
   }
 
-  async check(): Promise<void> {
-    const { follow, parts } = this;
-    const { repository, rail, clock } = parts;
-    const service = await readService(parts, follow.serviceId, clock).catch(nullIfUnavailable);
+  /** Returns what the caller must pass to `releaseLeases`, or null if the follow has finished and been deleted. */
+  async check(service: ServiceDetail | null): Promise<LeaseRelease | null> {
+    const { follow } = this;
+    const { repository, rail, clock } = this.parts;
     const state = updateFollowState(follow.state, service, follow.stop, clock.now());
 
     await this.sendAlerts(state);
-    if (!(await repository.saveLeased(follow, { state }))) return;
-    const isPublished = await this.publishState(state);
+    const publication = await this.publishState(state);
 
-    const isFinished = state.hasEnded && (isPublished || clock.now() >= getDisplayDeadline(state));
-    if (isFinished) await repository.deleteFollow(follow);
-    else await repository.releaseLease(follow, getNextCheckAt(state, clock.now(), rail.hasWholeRailway()));
+    if (state.hasEnded && (publication !== 'pending' || clock.now() >= getDisplayDeadline(state))) {
+      await repository.deleteFollow(follow);
+      return null;
+    }
+    const nextCheckAt = getNextCheckAt(state, clock.now(), rail.hasWholeRailway());
+    return { follow, state, isPublished: publication === 'accepted', nextCheckAt };
   }
 
   /**
-   * Delivery is at most once. An alert is recorded before it is sent, so no crash or second server repeats it. The
-   * record is undone only if the alert certainly was not delivered.
+   * Delivery is at least once: an alert is recorded after it is sent, so a failure or a crash leaves it due. A repeat has
+   * the same collapse id, and so replaces the first on the phone.
    */
   private async sendAlerts(state: FollowState): Promise<void> {
-    const { follow, sender } = this;
+    const { follow } = this;
     const { repository } = this.parts;
-    const { deviceToken } = follow.tokens;
-    let history = follow.alertHistory;
+    let { alertHistory, unconfirmedAlertCount } = follow;
 
-    for (const alert of getDueAlerts(state, history)) {
-      const previousHistory = history;
-      history = { ...history, ...alert.historyUpdate };
-      if (!(await repository.saveLeased(follow, { alertHistory: history }))) return;
-      if (!deviceToken) continue;
-
-      const result = await sender.sendAlert(deviceToken, follow.id, alert);
-      await this.handleResult(result, deviceToken);
-      if (result.outcome === 'failed') {
-        await repository.saveLeased(follow, { alertHistory: previousHistory });
+    for (const alert of getDueAlerts(state, alertHistory)) {
+      if (!(await repository.isLeaseHeld(follow))) return;
+      const outcome = await this.sendAlert(alert);
+      if (outcome === 'failed') return;
+      if (outcome === 'unconfirmed' && unconfirmedAlertCount + 1 < MAX_UNCONFIRMED_SENDS) {
+        await repository.saveAlertProgress(follow, { alertHistory, unconfirmedAlertCount: unconfirmedAlertCount + 1 });
         return;
       }
+      alertHistory = { ...alertHistory, ...alert.historyUpdate };
+      unconfirmedAlertCount = 0;
+      await repository.saveAlertProgress(follow, { alertHistory, unconfirmedAlertCount });
     }
   }
 
-  /** Sends `state` to the lock screen if it has changed or a heartbeat is due. Returns false if a retry is needed. */
-  private async publishState(state: FollowState): Promise<boolean> {
+  /** Returns null if the follow has no device token. */
+  private async sendAlert(alert: FollowAlert): Promise<PushResult['outcome'] | null> {
+    const { id, tokens } = this.follow;
+    if (!tokens.deviceToken) return null;
+    const result = await this.sender.sendAlert(tokens.deviceToken, id, alert);
+    await this.handleResult(result, tokens.deviceToken);
+    return result.outcome;
+  }
+
+  /** Sends `state` to the lock screen if it has changed or a heartbeat is due. "pending" needs another check. */
+  private async publishState(state: FollowState): Promise<'accepted' | 'unnecessary' | 'pending'> {
     const { follow, sender } = this;
     const { publishedState } = follow;
     const token = sender.getLockScreenToken(follow.tokens);
-    if (!token) return true;
+    if (!token) return 'unnecessary';
     const isUnchanged = publishedState !== null && hasSameContent(publishedState, state);
-    if (isUnchanged && state.generatedAt - publishedState.generatedAt < HEARTBEAT_INTERVAL_MS) return true;
+    if (isUnchanged && state.generatedAt - publishedState.generatedAt < HEARTBEAT_INTERVAL_MS) return 'unnecessary';
+    if (!(await this.parts.repository.isLeaseHeld(follow))) return 'pending';
 
     const result = await sender.sendState(token, follow.id, state, !isUnchanged);
     await this.handleResult(result, token);
-    if (result.outcome !== 'accepted') return result.outcome === 'deadToken';
-    await this.parts.repository.saveLeased(follow, { publishedState: state });
-    return true;
+    if (result.outcome === 'accepted') return 'accepted';
+    return result.outcome === 'deadToken' ? 'unnecessary' : 'pending';
   }
 
   private async handleResult({ outcome, reason }: PushResult, token: string): Promise<void> {

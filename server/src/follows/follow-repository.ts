@@ -1,8 +1,8 @@
 import { MAX_FOLLOWS_PER_INSTALL } from '@train-times/core/api/follow';
 import type { AlertHistory, PushProvider, PushTokens, StopRef } from '@train-times/core/api/follow';
 import type { FollowState } from '@train-times/core/follow/state-schema';
-import { MINUTE_MS, type Instant } from '@train-times/core/time/instant';
-import { sql, type Kysely, type Selectable, type Updateable } from 'kysely';
+import { MINUTE_MS, toIso, type Instant } from '@train-times/core/time/instant';
+import { sql, type Generated, type Kysely, type Selectable, type Updateable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../database/connect.ts';
 
@@ -26,6 +26,16 @@ export interface LeasedFollow extends Follow {
   readonly leaseId: string;
   /** The state last accepted by the push service for the lock screen. */
   readonly publishedState: FollowState | null;
+  /** How many alerts were sent with no response since the last one that was recorded in `alertHistory`. */
+  readonly unconfirmedAlertCount: number;
+}
+
+export interface LeaseRelease {
+  readonly follow: LeasedFollow;
+  readonly state: FollowState;
+  /** Whether `state` becomes the follow's `publishedState`. */
+  readonly isPublished: boolean;
+  readonly nextCheckAt: Instant;
 }
 
 type Tables = {
@@ -40,6 +50,7 @@ type Tables = {
     state: FollowState;
     published_state: FollowState | null;
     alert_history: AlertHistory;
+    unconfirmed_alert_count: Generated<number>;
     lease_id: string | null;
     next_check_at: Date;
     created_at: Date;
@@ -47,6 +58,7 @@ type Tables = {
 };
 
 const toKeyColumns = ({ installId, id }: FollowKey) => ({ install_id: installId, id });
+const toLeaseColumns = (follow: LeasedFollow) => ({ ...toKeyColumns(follow), lease_id: follow.leaseId });
 
 function toTokenColumns({ provider, deviceToken, activityToken }: PushTokens) {
   return { provider, device_token: deviceToken, activity_token: activityToken };
@@ -63,6 +75,7 @@ function toLeasedFollow(row: Selectable<Tables['follows']>): LeasedFollow {
     alertHistory: row.alert_history,
     leaseId: row.lease_id!,
     publishedState: row.published_state,
+    unconfirmedAlertCount: row.unconfirmed_alert_count,
   };
 }
 
@@ -129,7 +142,7 @@ export class FollowRepository {
     await this.db.deleteFrom('follows').where('created_at', '<', new Date(cutoff)).execute();
   }
 
-  /** Leases up to `limit` due follows of `providers`. Concurrent callers get disjoint sets. */
+  /** Leases up to `limit` due follows of `providers`, those of one service together. Concurrent callers get disjoint sets. */
   async leaseDueFollows(providers: readonly PushProvider[], now: Instant, limit: number): Promise<LeasedFollow[]> {
     const rows = await this.db
       .with(
@@ -141,6 +154,7 @@ export class FollowRepository {
             .where('next_check_at', '<=', new Date(now))
             .where('provider', 'in', providers)
             .orderBy('next_check_at')
+            .orderBy('service_id')
             .limit(limit)
             .forUpdate()
             .skipLocked(),
@@ -155,18 +169,44 @@ export class FollowRepository {
     return rows.map(toLeasedFollow);
   }
 
-  /** Returns false if the lease has been taken over or the follow deleted. The caller must then send nothing. */
-  saveLeased(
-    follow: LeasedFollow,
-    { state, alertHistory, publishedState }: Partial<Pick<LeasedFollow, 'state' | 'alertHistory' | 'publishedState'>>,
-  ): Promise<boolean> {
-    const columns = { state, alert_history: alertHistory, published_state: publishedState };
-    return this.updateWhere({ ...toKeyColumns(follow), lease_id: follow.leaseId }, columns);
+  /** False if the lease has been taken over or the follow deleted. The caller must then send nothing. */
+  async isLeaseHeld(follow: LeasedFollow): Promise<boolean> {
+    const rows = await this.db
+      .selectFrom('follows')
+      .select('id')
+      .where((row) => row.and(toLeaseColumns(follow)))
+      .execute();
+    return rows.length > 0;
   }
 
-  async releaseLease(follow: LeasedFollow, nextCheckAt: Instant): Promise<void> {
-    const columns = { lease_id: null, next_check_at: new Date(nextCheckAt) };
-    await this.updateWhere({ ...toKeyColumns(follow), lease_id: follow.leaseId }, columns);
+  /** Has no effect unless the lease is held. */
+  async saveAlertProgress(
+    follow: LeasedFollow,
+    { alertHistory, unconfirmedAlertCount }: Pick<LeasedFollow, 'alertHistory' | 'unconfirmedAlertCount'>,
+  ): Promise<void> {
+    const columns = { alert_history: alertHistory, unconfirmed_alert_count: unconfirmedAlertCount };
+    await this.updateWhere(toLeaseColumns(follow), columns);
+  }
+
+  /** Saves the results of a batch of checks in one statement. It skips each follow whose lease is no longer held. */
+  async releaseLeases(releases: readonly LeaseRelease[]): Promise<void> {
+    if (releases.length === 0) return;
+    const records = releases.map(({ follow, state, isPublished, nextCheckAt }) => ({
+      ...toLeaseColumns(follow),
+      state,
+      is_published: isPublished,
+      next_check_at: toIso(nextCheckAt),
+    }));
+    await sql`
+      update follows set
+        state = released.state,
+        published_state = case when released.is_published then released.state else follows.published_state end,
+        next_check_at = released.next_check_at,
+        lease_id = null
+      from jsonb_to_recordset(${JSON.stringify(records)}) as released
+        (install_id uuid, id uuid, lease_id uuid, state jsonb, is_published boolean, next_check_at timestamptz)
+      where (follows.install_id, follows.id, follows.lease_id) = (released.install_id, released.id, released.lease_id)
+    `.execute(this.db);
   }
 
   private async updateWhere(

@@ -1,21 +1,42 @@
 import type { PushProvider } from '@train-times/core/api/follow';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@train-times/core/time/instant';
+import { nullIfUnavailable } from '../feeds/feed-unavailable.ts';
 import { pause, repeat } from '../railway/stream/repeat.ts';
 import { FollowChecker, type FollowParts } from './follow-checker.ts';
+import type { LeasedFollow, LeaseRelease } from './follow-repository.ts';
+import { readService } from './read-service.ts';
 
-const BATCH_SIZE = 100;
+/** Each batch waits for its slowest push, so a larger one shortens a round. It also blocks the event loop for longer. */
+const BATCH_SIZE = 200;
 const MAX_BACKOFF_MS = 10 * SECOND_MS;
 const MAX_LIFETIME_MS = DAY_MS;
 const PURGE_INTERVAL_MS = 10 * MINUTE_MS;
 
+/** Reads the service once for all of its `follows`. A follow whose check fails is retried when its lease expires. */
+async function checkService(parts: FollowParts, serviceId: string, follows: LeasedFollow[]): Promise<LeaseRelease[]> {
+  const { clock, log } = parts;
+  const service = readService(parts, serviceId, clock).catch(nullIfUnavailable);
+
+  async function checkFollow(follow: LeasedFollow): Promise<LeaseRelease | null> {
+    try {
+      return await new FollowChecker(parts, follow).check(await service);
+    } catch (error) {
+      // Only the message is logged: a database error's details can include a token.
+      log.error({ reason: (error as Error).message }, 'Could not check a follow');
+      return null;
+    }
+  }
+  return (await Promise.all(follows.map(checkFollow))).filter((release) => release !== null);
+}
+
 async function checkDueFollows(parts: FollowParts, providers: PushProvider[], signal: AbortSignal): Promise<void> {
-  const { repository, clock, log } = parts;
-  // Only the message is logged: a database error's details can include a token. The lease's expiry causes the retry.
-  const logFailure = (error: unknown) => log.error({ reason: (error as Error).message }, 'Could not check a follow');
+  const { repository, clock } = parts;
   while (!signal.aborted) {
-    const follows = await repository.leaseDueFollows(providers, clock.now(), BATCH_SIZE);
-    await Promise.all(follows.map((follow) => new FollowChecker(parts, follow).check().catch(logFailure)));
-    if (follows.length < BATCH_SIZE) return;
+    const batch = await repository.leaseDueFollows(providers, clock.now(), BATCH_SIZE);
+    const followsByService = Map.groupBy(batch, ({ serviceId }) => serviceId);
+    const checks = [...followsByService].map(([serviceId, follows]) => checkService(parts, serviceId, follows));
+    await repository.releaseLeases((await Promise.all(checks)).flat());
+    if (batch.length < BATCH_SIZE) return;
   }
 }
 

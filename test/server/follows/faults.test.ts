@@ -1,6 +1,17 @@
+import { MAX_UNCONFIRMED_SENDS } from '@train-times/server/follows/follow-checker';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startServer as startLoggedServer } from '../../support/server.ts';
-import { PLATFORM_CHANGE, putFollow, startCluster, startWithFollow, toIsoTime, waitUntil } from './follows.fixtures.ts';
+import {
+  createTokens,
+  PLATFORM_CHANGE,
+  putFollow,
+  startCluster,
+  startWithFollow,
+  toIsoTime,
+  waitUntil,
+} from './follows.fixtures.ts';
+
+const SHORT_TIMEOUT = { env: { NOTIFICATION_TIMEOUT_MS: '1500' } };
 
 describe.each(['apns', 'fcm'])('%s', (provider) => {
   test('an alert that the service refuses is sent at the next check', async () => {
@@ -19,14 +30,23 @@ describe.each(['apns', 'fcm'])('%s', (provider) => {
     expect(await listRows()).toMatchObject([{ state: { row: { platform: '1' } }, alert_history: { platform: '2' } }]);
   });
 
-  test('an alert whose response is lost is not sent again', async () => {
-    const env = { NOTIFICATION_TIMEOUT_MS: '1500' };
-    const { follow, standIns, advanceTo, listAlertTitles } = await startWithFollow(provider, {}, { env });
+  test('an alert that times out undelivered is sent at the next check', async () => {
+    const { follow, standIns, advanceTo, listAlertTitles } = await startWithFollow(provider, {}, SHORT_TIMEOUT);
+    standIns[provider].inbox.fault = 'drop';
+    await advanceTo('08:16');
+    standIns[provider].inbox.fault = null;
+    await advanceTo('08:17', '08:18');
+    expect(listAlertTitles(follow)).toEqual([PLATFORM_CHANGE]);
+  });
+
+  test('an alert whose response is lost is replaced by its repeat', async () => {
+    const { follow, standIns, advanceTo, ...cluster } = await startWithFollow(provider, {}, SHORT_TIMEOUT);
     standIns[provider].inbox.fault = 'hang';
     await advanceTo('08:16');
     standIns[provider].inbox.fault = null;
-    await advanceTo('08:17');
-    expect(listAlertTitles(follow)).toEqual([PLATFORM_CHANGE]);
+    await advanceTo('08:17', '08:18');
+    expect(cluster.listAlertTitles(follow)).toEqual([PLATFORM_CHANGE, PLATFORM_CHANGE]);
+    expect(cluster.listDisplayedTitles(follow)).toEqual([PLATFORM_CHANGE]);
   });
 
   test('a dead device token deletes its follows and no others', async () => {
@@ -51,6 +71,14 @@ describe.each(['apns', 'fcm'])('%s', (provider) => {
     expect(server.logLines.join()).not.toContain(tokens.activityToken ?? tokens.deviceToken);
     expect(await server.db.selectFrom('follows').select('id').execute()).toHaveLength(1);
   });
+});
+
+test('an alert that never gets a response is sent MAX_UNCONFIRMED_SENDS times', async () => {
+  const tokens = { ...createTokens('apns'), activityToken: null };
+  const { follow, standIns, advanceTo, listAlertTitles } = await startWithFollow('apns', { tokens }, SHORT_TIMEOUT);
+  standIns.apns.inbox.fault = 'hang';
+  await advanceTo('08:16', '08:17', '08:18', '08:19', '08:20', '08:21');
+  expect(listAlertTitles(follow)).toHaveLength(MAX_UNCONFIRMED_SENDS);
 });
 
 test('a dismissed Live Activity loses its token, and alerts continue', async () => {
@@ -126,7 +154,7 @@ describe('several servers', () => {
     expect(listAlertTitles(follow)).toEqual([PLATFORM_CHANGE]);
   });
 
-  test('a server that takes over an expired lease does not repeat the alert that is in flight', async () => {
+  test('a server that takes over an expired lease replaces the alert that is in flight', async () => {
     const env = { NOTIFICATION_TIMEOUT_MS: '8000' };
     const { follow, clock, standIns, listAlertTitles, ...cluster } = await startWithFollow('apns', {}, { env });
     standIns.apns.inbox.fault = 'hang';
@@ -137,6 +165,7 @@ describe('several servers', () => {
     clock.set(toIsoTime('08:18'));
     await cluster.startServer();
     await cluster.waitForChecks();
-    expect(listAlertTitles(follow)).toEqual([PLATFORM_CHANGE]);
+    expect(listAlertTitles(follow)).toEqual([PLATFORM_CHANGE, PLATFORM_CHANGE]);
+    expect(cluster.listDisplayedTitles(follow)).toEqual([PLATFORM_CHANGE]);
   });
 });

@@ -18,6 +18,7 @@ export const PLATFORM_CHANGE = 'Platform changed from 2 to 1';
 export const createToken = () => randomBytes(32).toString('hex');
 export const toIsoTime = (time) => `2027-01-12T${time}Z`;
 export const waitUntil = (condition) => vi.waitUntil(condition, { timeout: 30_000 });
+const getAlertTitle = (payload) => (payload.aps?.alert ?? payload.notification)?.title;
 
 export function createTokens(provider) {
   return { provider, deviceToken: createToken(), activityToken: provider === 'apns' ? createToken() : null };
@@ -86,9 +87,16 @@ export async function startCluster() {
       await waitForChecks();
     },
     listAlertTitles({ tokens: { provider, deviceToken } }) {
-      return listPushes(provider, deviceToken).flatMap(
-        ({ payload }) => (payload.aps?.alert ?? payload.notification)?.title ?? [],
-      );
+      return listPushes(provider, deviceToken).flatMap(({ payload }) => getAlertTitle(payload) ?? []);
+    },
+    /** The alerts that a phone would be left showing, since each replaces any earlier one with its collapse id. */
+    listDisplayedTitles({ tokens: { provider, deviceToken } }) {
+      const titlesById = new Map();
+      for (const { headers, payload } of listPushes(provider, deviceToken)) {
+        const collapseId = headers['apns-collapse-id'] ?? payload.android?.notification?.tag ?? randomUUID();
+        if (getAlertTitle(payload)) titlesById.set(collapseId, getAlertTitle(payload));
+      }
+      return [...titlesById.values()];
     },
     listStates({ tokens: { provider, deviceToken, activityToken } }) {
       return provider === 'apns'

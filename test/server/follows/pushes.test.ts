@@ -50,6 +50,14 @@ test('a Live Activity gets urgent changes, low-priority heartbeats, stale dates 
   ]);
 });
 
+test('an Android alert has the same tag whether the system or the app displays it', async () => {
+  const { follow, advanceTo, listPushes } = await startWithFollow('fcm');
+  await advanceTo('08:16');
+  const { payload } = listPushes('fcm', follow.tokens.deviceToken).find((push) => push.payload.notification);
+  const tag = `${follow.id}:platform`;
+  expect(payload).toMatchObject({ data: { tag }, android: { notification: { tag } } });
+});
+
 test('with notifications refused, only the Live Activity is updated', async () => {
   const tokens = { ...createTokens('apns'), deviceToken: null };
   const { advanceTo, standIns } = await startWithFollow('apns', { tokens });

@@ -5,7 +5,7 @@ import { getDisplayDeadline, LIVE_ACTIVITY_NAME } from '@train-times/core/follow
 import type { FollowState } from '@train-times/core/follow/state-schema';
 import { SECOND_MS, type Clock, type Instant } from '@train-times/core/time/instant';
 import type { ApnsSettings } from '../settings.ts';
-import { ALERT_TTL_MS, type PushResult, type PushSender } from './push-sender.ts';
+import { ALERT_TTL_MS, getCollapseId, type PushResult, type PushSender } from './push-sender.ts';
 
 const HTTPS_PORT = 443;
 const IMMEDIATE_PRIORITY = 10;
@@ -26,13 +26,14 @@ function classifyFailure({ status, response, error }: apn.ResponseFailure): Push
 }
 
 export class ApnsSender implements PushSender {
-  private readonly provider: apn.Provider;
+  private readonly providerOptions: apn.ProviderOptions;
   private readonly bundleId: string;
   private readonly clock: Clock;
+  private provider: apn.Provider;
 
   constructor({ token, bundleId, url, caCertificate }: ApnsSettings, timeoutMs: number, clock: Clock) {
     const { hostname, port } = new URL(url);
-    this.provider = new apn.Provider({
+    this.providerOptions = {
       token,
       address: hostname,
       port: Number(port || HTTPS_PORT),
@@ -40,7 +41,8 @@ export class ApnsSender implements PushSender {
       // The next check retries instead, with current data.
       connectionRetryLimit: 0,
       ...(caCertificate && { ca: [caCertificate] }),
-    });
+    };
+    this.provider = new apn.Provider(this.providerOptions);
     this.bundleId = bundleId;
     this.clock = clock;
   }
@@ -54,7 +56,7 @@ export class ApnsSender implements PushSender {
       topic: this.bundleId,
       pushType: 'alert',
       priority: IMMEDIATE_PRIORITY,
-      collapseId: `${followId}:${topic}`,
+      collapseId: getCollapseId(followId, topic),
       expiry: toUnixSeconds(this.clock.now() + ALERT_TTL_MS),
       aps: { alert: { title, body }, sound: 'default', 'thread-id': followId, 'interruption-level': 'time-sensitive' },
       // expo-notifications exposes `body` as the notification's `data`.
@@ -84,7 +86,18 @@ export class ApnsSender implements PushSender {
   }
 
   private async send(token: string, fields: Partial<apn.Notification>): Promise<PushResult> {
-    const { failed } = await this.provider.send(new apn.Notification(fields), token);
-    return failed[0] ? classifyFailure(failed[0]) : { outcome: 'accepted' };
+    const { provider } = this;
+    const { failed } = await provider.send(new apn.Notification(fields), token);
+    if (!failed[0]) return { outcome: 'accepted' };
+    const result = classifyFailure(failed[0]);
+    if (result.outcome === 'unconfirmed' && provider === this.provider) this.replaceProvider();
+    return result;
+  }
+
+  /** The library keeps a connection that has stopped responding, on which every retry would also time out. */
+  private replaceProvider(): void {
+    // Shutdown lets the requests in flight finish.
+    void this.provider.shutdown();
+    this.provider = new apn.Provider(this.providerOptions);
   }
 }

@@ -7,7 +7,7 @@ import { gaxios, type JWT } from 'google-auth-library';
 import * as z from 'zod';
 import { createGoogleAuthClient } from '../../credentials/google-auth-client.ts';
 import type { FcmSettings } from '../settings.ts';
-import { ALERT_TTL_MS, type PushResult, type PushSender } from './push-sender.ts';
+import { ALERT_TTL_MS, getCollapseId, type PushResult, type PushSender } from './push-sender.ts';
 
 const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 /** A late state is harmless: it carries its data time, and the app marks it as not live. */
@@ -53,15 +53,17 @@ export class FcmSender implements PushSender {
 
   /** A notification message, which Android displays without starting the app. */
   sendAlert(token: string, followId: string, { topic, title, body }: FollowAlert): Promise<PushResult> {
+    const tag = getCollapseId(followId, topic);
     return this.send({
       token,
       notification: { title, body },
-      // expo-notifications parses `body` into the notification's `data`.
-      data: { body: JSON.stringify({ followId }) },
+      // expo-notifications parses `body` into the notification's `data`. While the app is in the foreground it also
+      // displays the notification, and takes the tag from here.
+      data: { body: JSON.stringify({ followId }), tag },
       android: {
         priority: 'HIGH',
         ttl: toDuration(ALERT_TTL_MS),
-        notification: { channel_id: ALERT_CHANNEL_ID, tag: `${followId}:${topic}`, default_sound: true },
+        notification: { channel_id: ALERT_CHANNEL_ID, tag, default_sound: true },
       },
     });
   }

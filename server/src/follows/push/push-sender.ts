@@ -6,8 +6,11 @@ import { MINUTE_MS } from '@train-times/core/time/instant';
 /** How long a push service keeps an alert for a phone that is offline. After that it could mislead. */
 export const ALERT_TTL_MS = 10 * MINUTE_MS;
 
+/** A phone shows only the latest of the alerts that have the same collapse id. */
+export const getCollapseId = (followId: string, topic: FollowAlert['topic']) => `${followId}:${topic}`;
+
 export interface PushResult {
-  /** `failed` is certainly undelivered and safe to retry. `unconfirmed` got no response, and may have been delivered. */
+  /** `failed` is certainly undelivered. `unconfirmed` got no response, and may have been delivered. */
   readonly outcome: 'accepted' | 'deadToken' | 'failed' | 'unconfirmed';
   /** A status or error code that is safe to log. */
   readonly reason?: string;
