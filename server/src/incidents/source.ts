@@ -7,7 +7,7 @@ import type { Feeds } from '../feeds/feeds.ts';
 import { parseIncidents } from '../feeds/knowledgebase/incidents.ts';
 import { parseServiceIndicator } from '../feeds/knowledgebase/service-indicator.ts';
 import { requestKnowledgebaseFile } from '../feeds/knowledgebase/transport.ts';
-import { LINE_INCIDENT_PREFIX, parseLineStatus, type LineReport } from '../feeds/tfl/status.ts';
+import { fetchLineStatus, LINE_INCIDENT_PREFIX, type LineReport } from '../feeds/tfl/status.ts';
 import type { TflTransport } from '../feeds/tfl/transport.ts';
 import type { Sourced } from '../railway/source.ts';
 import { AffectedStations } from './affected-stations.ts';
@@ -19,8 +19,6 @@ export type Disruption = Pick<IncidentsAnswer, 'incidents' | 'lines' | 'operator
 
 const RAIL_REFRESH_MS = 3 * MINUTE_MS;
 const LINES_REFRESH_MS = MINUTE_MS;
-/** Only the detailed form says which stations are affected. */
-const LINE_STATUS = { path: '/Line/Mode/tube/Status', query: { detail: 'true' } };
 
 const marketplaceFile = <T>(feed: Feed | null, parse: (xml: string) => Promise<T>) =>
   feed && (() => requestKnowledgebaseFile(feed, parse));
@@ -61,7 +59,7 @@ export class IncidentSource {
     this.lines = new Bulletin({
       clock,
       refreshMs: LINES_REFRESH_MS,
-      download: tfl && (() => tfl.get(LINE_STATUS, (json) => parseLineStatus(json, { now: clock.now(), stations }))),
+      download: tfl && (() => fetchLineStatus(tfl, stations, clock)),
     });
   }
 
