@@ -12,7 +12,7 @@ import type { PushResult, PushSender, PushSenders } from './push/push-sender.ts'
 import type { RailParts } from './read-service.ts';
 
 /** A repeat replaces the notification but can sound again, so the repeats of what may have been delivered are bounded. */
-export const MAX_UNCONFIRMED_SENDS = 5;
+export const MAX_UNCONFIRMED_SENDS = 2;
 
 export interface FollowParts extends RailParts {
   readonly repository: FollowRepository;
