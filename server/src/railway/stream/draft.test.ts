@@ -31,12 +31,15 @@ const ITEMS = [
 ];
 const valueOf = (item, i) => envelope(update([item], NOW - 1000 + i), i);
 
+const createSource = (state, findPlanned) =>
+  new StreamSource({ state, shortfall: () => null }, { now: () => NOW }, findPlanned);
+
 async function doncasterAfter(values, findPlanned = async () => null) {
   const state = new StreamState();
   const draft = new Draft(state, NOW);
   for (const value of values) draft.addMessage(value);
   await state.takeIn(await draft.toRecords(), 1);
-  const source = new StreamSource({ state, shortfall: () => null }, { now: () => NOW }, findPlanned);
+  const source = createSource(state, findPlanned);
   return { source, board: (await source.departures('DON')).value };
 }
 
@@ -51,6 +54,24 @@ test('messages give the same railway in any order and with any repeats', async (
         expect((await doncasterAfter(shuffled)).board).toEqual(board);
       },
     ),
+  );
+});
+
+test('a server that keeps its trains unpacked gives the same board as one that reads the stored records', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.shuffledSubarray(ITEMS.map(valueOf)), async (values) => {
+      const [leader, follower] = [new StreamState(), new StreamState()];
+      const [leaderSource, followerSource] = [createSource(leader), createSource(follower)];
+      for (const value of values) {
+        const draft = new Draft(leader, NOW);
+        draft.addMessage(value);
+        const records = await draft.toRecords();
+        const storedRecords = records.map(({ key, body }) => ({ key, body }));
+        await leader.takeIn(records, 1);
+        await follower.takeIn(storedRecords, 1);
+        expect(await leaderSource.departures('DON')).toEqual(await followerSource.departures('DON'));
+      }
+    }),
   );
 });
 

@@ -5,11 +5,12 @@ import type { ReferenceData } from '../../feeds/push-port/read-reference.ts';
 import { readSentAt, readUpdates } from '../../feeds/push-port/read-updates.ts';
 import type { Notice, Update } from '../../feeds/push-port/updates.ts';
 import { eachInSlices } from './pace.ts';
-import { expiryOf, pack, unpack } from './packed-train.ts';
+import { expiryOf, pack } from './packed-train.ts';
 import { noteNumber } from './sequence.ts';
-import { KEYS, type StreamState } from './state.ts';
+import { KEYS, type StateRecord, type StreamState } from './state.ts';
 import type { Status } from './status.ts';
 import type { NewRecord } from './store.ts';
+import { unpackSlot } from './train-index.ts';
 import { withNewer, withUpdate, type Heard, type Train } from './train.ts';
 
 /** Makes a change, stores it, and only then lets it be seen. Changes take turns. */
@@ -60,17 +61,19 @@ export class Draft {
   }
 
   /** The status comes last, so that a server which has read it has read all that it vouches for. */
-  async toRecords(): Promise<NewRecord[]> {
-    const records: NewRecord[] = [];
-    const add = (key: string, value: unknown, expiresAt: Instant | null = null) =>
-      records.push({ key, body: JSON.stringify(value), expiresAt });
+  async toRecords(): Promise<(NewRecord & StateRecord)[]> {
+    const records: (NewRecord & StateRecord)[] = [];
+    const add = (key: string, value: unknown) => records.push({ key, body: JSON.stringify(value), expiresAt: null });
 
     await eachInSlices(this.edits, ([rid, edits]) => {
-      const known = this.state.getTrain(rid);
-      const before = known ? unpack(known) : { rid, firstHeardAt: this.now };
+      const slot = this.state.trains.getSlot(rid);
+      const before = slot ? unpackSlot(slot) : { rid, firstHeardAt: this.now };
       const after = edits.reduce((train, edit) => edit(train), before);
-      const packed = after !== before && pack(after);
-      if (packed) add(rid, packed, expiryOf(packed));
+      if (after === before) return;
+      const packed = pack(after);
+      // A train that is both changing and being read would otherwise be unpacked twice for each message.
+      const unpackedTrain = slot?.wasReadRecently ? after : undefined;
+      records.push({ key: rid, body: JSON.stringify(packed), expiresAt: expiryOf(packed), unpackedTrain });
     });
     if (this.reference) add(KEYS.reference, this.reference);
     if (this.notices !== this.state.notices) add(KEYS.notices, this.notices);

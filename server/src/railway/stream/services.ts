@@ -1,19 +1,18 @@
 import type { Call } from '@train-times/core/railway/run';
 import { isReported } from '@train-times/core/railway/timings';
 import { MINUTE_MS, type Clock, type Instant } from '@train-times/core/time/instant';
-import { unpack, type PackedTrain } from './packed-train.ts';
+import type { PackedTrain } from './packed-train.ts';
 import type { Reference } from './reference.ts';
 import { buildService, findHandoverCall, firstCallOf, type Service } from './service.ts';
 import { shown, type ShownTrain } from './shown.ts';
 import type { StreamState } from './state.ts';
-import type { TrainSlot } from './train-index.ts';
+import { unpackSlot, type TrainSlot } from './train-index.ts';
 
 export interface CachedService {
   readonly service: Service | null;
   readonly reference: Reference;
   /** The other trains that the service was built from, by rid. Null for most services. */
   readonly partners: [string, PackedTrain | undefined][] | null;
-  wasReadSincePurge: boolean;
 }
 
 const PURGE_INTERVAL_MS = 3 * MINUTE_MS;
@@ -36,16 +35,16 @@ export class Services {
   getService(slot: TrainSlot): Service | null {
     if (!slot.cachedService || !this.isCurrent(slot.cachedService)) {
       this.purgeUnreadServices();
-      slot.cachedService = this.buildCachedService(slot.train);
+      slot.cachedService = this.buildCachedService(slot);
     }
-    slot.cachedService.wasReadSincePurge = true;
+    slot.wasReadRecently = true;
     return slot.cachedService.service;
   }
 
   /** With the details that a service does not keep. */
   getShownTrain(rid: string): ShownTrain | null {
-    const packed = this.state.getTrain(rid);
-    return packed ? shown(unpack(packed), this.state.reference) : null;
+    const slot = this.state.trains.getSlot(rid);
+    return slot ? shown(unpackSlot(slot), this.state.reference) : null;
   }
 
   /** Until a service starts: the call at which the passenger service that forms it hands its train over. */
@@ -64,8 +63,11 @@ export class Services {
     if (this.clock.now() - this.purgedAt < PURGE_INTERVAL_MS) return;
     this.purgedAt = this.clock.now();
     for (const slot of this.state.trains.getAllSlots()) {
-      if (slot.cachedService?.wasReadSincePurge) slot.cachedService.wasReadSincePurge = false;
-      else slot.cachedService = null;
+      if (!slot.wasReadRecently) {
+        slot.cachedService = null;
+        slot.unpackedTrain = null;
+      }
+      slot.wasReadRecently = false;
     }
   }
 
@@ -74,15 +76,15 @@ export class Services {
     return partners?.every(([rid, train]) => this.state.getTrain(rid) === train) ?? true;
   }
 
-  private buildCachedService(packed: PackedTrain): CachedService {
+  private buildCachedService(slot: TrainSlot): CachedService {
     const { reference } = this.state;
     const partners: CachedService['partners'] = [];
     const findPartner = (rid: string) => {
       partners.push([rid, this.state.getTrain(rid)]);
       return this.getShownTrain(rid);
     };
-    const train = shown(unpack(packed), reference);
+    const train = shown(unpackSlot(slot), reference);
     const service = train && buildService(train, findPartner, reference);
-    return { service, reference, partners: partners.length > 0 ? partners : null, wasReadSincePurge: true };
+    return { service, reference, partners: partners.length > 0 ? partners : null };
   }
 }

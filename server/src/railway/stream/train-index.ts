@@ -1,6 +1,7 @@
 import { SECOND_MS, type Instant } from '@train-times/core/time/instant';
-import { expiryOf, type PackedTrain } from './packed-train.ts';
+import { expiryOf, unpack, type PackedTrain } from './packed-train.ts';
 import type { CachedService } from './services.ts';
+import type { Train } from './train.ts';
 
 export interface Period {
   readonly from: Instant;
@@ -13,8 +14,12 @@ export interface TrainSlot {
   /** Copied from `train`. V8 stores 32-bit integers inline, so scanning a bucket reads only the slots. */
   startsAtSeconds: number | null;
   endsAtSeconds: number;
+  /** `train`, if ingest has kept it unpacked. */
+  unpackedTrain: Train | null;
   /** Filled in by `Services`, and cleared by each update. */
   cachedService: CachedService | null;
+  /** Whether `Services` has read the slot since it last purged the unread ones. */
+  wasReadRecently: boolean;
 }
 
 interface Bucket {
@@ -25,9 +30,18 @@ interface Bucket {
 
 const toSeconds = (instant: Instant) => Math.floor(instant / SECOND_MS);
 
-function createSlot(train: PackedTrain): TrainSlot {
+export const unpackSlot = ({ train, unpackedTrain }: TrainSlot): Train => unpackedTrain ?? unpack(train);
+
+function createSlot(train: PackedTrain, unpackedTrain: Train | null): TrainSlot {
   const startsAtSeconds = train.startsAt === null ? null : toSeconds(train.startsAt);
-  return { train, startsAtSeconds, endsAtSeconds: toSeconds(train.endsAt), cachedService: null };
+  return {
+    train,
+    startsAtSeconds,
+    endsAtSeconds: toSeconds(train.endsAt),
+    unpackedTrain,
+    cachedService: null,
+    wasReadRecently: false,
+  };
 }
 
 function filterByPeriod(slots: readonly TrainSlot[], { from, until }: Period): TrainSlot[] {
@@ -67,13 +81,13 @@ export class TrainIndex {
     return keys.reduce((sum, key) => sum + (this.bucketsByKey.get(key)?.updateCount ?? 0), 0);
   }
 
-  put(train: PackedTrain): void {
+  put(train: PackedTrain, unpackedTrain: Train | null = null): void {
     const slot = this.slotsByRid.get(train.rid);
     if (slot?.train.keys === train.keys) {
-      Object.assign(slot, createSlot(train));
+      Object.assign(slot, createSlot(train, unpackedTrain), { wasReadRecently: slot.wasReadRecently });
     } else {
       if (slot) this.removeSlot(slot);
-      this.addSlot(createSlot(train));
+      this.addSlot(createSlot(train, unpackedTrain));
     }
     this.recordUpdate(train);
     for (const partnerRid of train.partners ?? []) {
