@@ -48,11 +48,13 @@ export function driveFlatOut(course: Course, leg: number, topSpeedMph: number): 
   const { points, metres: pointMetres } = course;
   const behind = points.findLastIndex(({ kind }, i) => i <= leg && kind !== 'pass');
   const ahead = points.findIndex(({ kind }, i) => i > leg && kind !== 'pass');
+  const throatBehind = behind < 0 ? 0 : throatMetres(course, behind);
+  const throatAhead = ahead < 0 ? 0 : throatMetres(course, ahead);
   const speedAt = (at: number) =>
     Math.min(
       topSpeedMph * MPH,
-      behind < 0 ? Infinity : speedAfter(at - pointMetres[behind]!, throatMetres(course, behind)),
-      ahead < 0 ? Infinity : speedBefore(pointMetres[ahead]! - at, throatMetres(course, ahead)),
+      behind < 0 ? Infinity : speedAfter(at - pointMetres[behind]!, throatBehind),
+      ahead < 0 ? Infinity : speedBefore(pointMetres[ahead]! - at, throatAhead),
     );
 
   const metres = MARKS.map((share) => pointMetres[leg]! + (pointMetres[leg + 1]! - pointMetres[leg]!) * share);

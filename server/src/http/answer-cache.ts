@@ -46,8 +46,8 @@ const isWithin = (spanMs: number, then: Instant, now: Instant) => now >= then &&
 /** `generatedAt` moves with every refresh. It stays out of the ETag, and a header brings it with each 304. */
 function prepare(body: object, source: Sourced<unknown>): PreparedAnswer {
   const generatedAt = toIso(source.generatedAt);
-  const substance = JSON.stringify({ ...body, stale: source.stale });
-  const json = `${substance.slice(0, -1)},"generatedAt":"${generatedAt}"}`;
+  const json = JSON.stringify({ ...body, stale: source.stale, generatedAt });
+  const substance = json.slice(0, json.lastIndexOf(',"generatedAt":'));
   return new PreparedAnswer(json, { 'cache-control': CACHE_CONTROL, [GENERATED_AT_HEADER]: generatedAt }, substance);
 }
 
@@ -59,7 +59,7 @@ export class AnswerCache {
   private readonly entriesByUrl = new Map<string, Entry>();
   private readonly entriesByKey = new LRUCache<string, Entry>({
     maxSize: MAX_BYTES,
-    sizeCalculation: ({ url, answer }) => url.length + answer.json.length + OVERHEAD_BYTES,
+    sizeCalculation: ({ url, answer }) => url.length + answer.jsonLength + OVERHEAD_BYTES,
     // Only to let go of the runs behind answers that nobody asks for any more.
     ttl: MINUTE_MS,
     ttlAutopurge: true,

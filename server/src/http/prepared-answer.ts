@@ -3,7 +3,7 @@ import type { FastifyReply } from 'fastify';
 import { hash } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliCompress, brotliDecompress, constants, gunzip, gzip } from 'node:zlib';
 import { CORS_HEADERS } from './common-headers.ts';
 
 // Higher qualities save a few percent more, and take many times as long.
@@ -11,17 +11,22 @@ const BROTLI_QUALITY = 5;
 
 const brotliCompressAsync = promisify(brotliCompress);
 
-/** They run in the thread pool. */
-const COMPRESSORS = {
-  br: (json: string) =>
-    brotliCompressAsync(json, {
-      params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY, [constants.BROTLI_PARAM_SIZE_HINT]: json.length },
-    }),
-  gzip: promisify(gzip),
+const passThrough = (bytes: Buffer) => Promise.resolve(bytes);
+
+/** Compression runs in the thread pool. */
+const CODECS = {
+  br: {
+    encode: (bytes: Buffer) =>
+      brotliCompressAsync(bytes, {
+        params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY, [constants.BROTLI_PARAM_SIZE_HINT]: bytes.length },
+      }),
+    decode: promisify(brotliDecompress),
+  },
+  gzip: { encode: promisify(gzip), decode: promisify(gunzip) },
+  identity: { encode: passThrough, decode: passThrough },
 };
-type Compression = keyof typeof COMPRESSORS;
-type Encoding = Compression | 'identity';
-const COMPRESSIONS = Object.keys(COMPRESSORS) as Compression[];
+type Encoding = keyof typeof CODECS;
+const COMPRESSIONS: Encoding[] = ['br', 'gzip'];
 
 /** Node sends a Latin-1 string in the same write as the headers, which beats a Buffer until the copy is large. */
 const MAX_STRING_BODY_BYTES = 14 * 1024;
@@ -41,14 +46,16 @@ function writeVariant({ raw, server }: FastifyReply, { status, rawHeaders, body 
 
 /** JSON that is serialised once and compressed once an encoding, however often it is sent. */
 export class PreparedAnswer {
-  readonly json: string;
+  readonly jsonLength: number;
   private readonly tag: string;
   private readonly rawHeaders: readonly string[];
   private readonly variants: Partial<Record<Encoding, Variant | Promise<Variant>>> = {};
+  private readJson: () => Promise<Buffer>;
 
   /** Answers of the same `substance` share an ETag, so a caller who has one is not sent another. */
   constructor(json: string, headers: Readonly<Record<string, string>>, substance = json) {
-    this.json = json;
+    this.jsonLength = json.length;
+    this.readJson = () => Promise.resolve(Buffer.from(json));
     this.tag = `"${fingerprint(substance)}"`;
     const allHeaders = { ...CORS_HEADERS, ...headers, etag: `W/${this.tag}`, vary: 'Accept-Encoding' };
     this.rawHeaders = Object.entries(allHeaders).flat();
@@ -79,16 +86,17 @@ export class PreparedAnswer {
   }
 
   private async buildVariant(encoding: Encoding): Promise<Variant> {
-    const bytes = encoding === 'identity' ? Buffer.from(this.json) : await COMPRESSORS[encoding](this.json);
+    const { encode, decode } = CODECS[encoding];
+    const bytes = await encode(await this.readJson());
+    const body = bytes.length <= MAX_STRING_BODY_BYTES ? bytes.toString('latin1') : bytes;
+    // Releases the JSON, which is several times the size of `body`.
+    this.readJson = () => decode(typeof body === 'string' ? Buffer.from(body, 'latin1') : body);
+
     const contentHeaders = {
       ...(encoding !== 'identity' && { 'content-encoding': encoding }),
       'content-type': 'application/json; charset=utf-8',
       'content-length': String(bytes.length),
     };
-    return {
-      status: 200,
-      rawHeaders: [...this.rawHeaders, ...Object.entries(contentHeaders).flat()],
-      body: bytes.length <= MAX_STRING_BODY_BYTES ? bytes.toString('latin1') : bytes,
-    };
+    return { status: 200, rawHeaders: [...this.rawHeaders, ...Object.entries(contentHeaders).flat()], body };
   }
 }

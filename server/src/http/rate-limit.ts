@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@train-times/core/time/instant';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import { LRUCache } from 'lru-cache';
 import { isIPv6 } from 'node:net';
@@ -15,8 +15,8 @@ declare module 'fastify' {
 /** A client that is near its limit is never the least recently used, so this need not cover every client. */
 const MAX_COUNTERS = 5000;
 
-/** An IPv6 subscriber has a whole /64 to choose from. */
-function getClientKey(ip: string): string {
+/** An IPv6 subscriber has a whole /64 to choose from. `ip` is undefined once the client has disconnected. */
+function getClientKey(ip = ''): string {
   if (!ip.includes(':') || !isIPv6(ip)) return ip;
   const address = ipaddr.IPv6.parse(ip.replace(/%.*/, ''));
   return address.isIPv4MappedAddress() ? address.toIPv4Address().toString() : address.parts.slice(0, 4).join(':');
@@ -30,16 +30,22 @@ export function registerRateLimit(api: FastifyInstance, defaultMax: number): voi
     memoMethod: () => ({ requestCount: 0 }),
   });
 
-  api.addHook('onRequest', (request, reply, done) => {
+  function enforceLimit(request: FastifyRequest, reply: FastifyReply): void {
     const { rateLimit, url } = request.routeOptions.config;
-    if (rateLimit === false) return done();
-    // `ip` is undefined once the client has disconnected.
-    const clientKey = getClientKey(request.ip || '');
+    if (rateLimit === false) return;
+    const clientKey = getClientKey(request.ip);
     const key = rateLimit ? `${url} ${clientKey}` : clientKey;
-    if (++counters.memo(key).requestCount <= (rateLimit?.max ?? defaultMax)) return done();
+    const counter = counters.memo(key);
+    counter.requestCount++;
+    if (counter.requestCount <= (rateLimit?.max ?? defaultMax)) return;
 
     const retryAfterSeconds = Math.max(1, Math.ceil(counters.getRemainingTTL(key) / SECOND_MS));
     void reply.header('retry-after', retryAfterSeconds);
-    done(new ApiError('too_fast', `Too many requests. Try again in ${retryAfterSeconds} s.`));
+    throw new ApiError('too_fast', `Too many requests. Try again in ${retryAfterSeconds} s.`);
+  }
+
+  api.addHook('onRequest', (request, reply, done) => {
+    enforceLimit(request, reply);
+    done();
   });
 }

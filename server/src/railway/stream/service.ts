@@ -1,6 +1,5 @@
 import type { Call, Run, TimingPoint } from '@train-times/core/railway/run';
 import { formatServiceId, serviceRefOf } from '@train-times/core/railway/service-id';
-import { likelyAt, plannedAt, reaching } from '@train-times/core/railway/timings';
 import type { Instant } from '@train-times/core/time/instant';
 import { liveAssociations, portionsOf, stopIndexOf, throughPointsOf, type FindTrain } from './associations.ts';
 import { announcedDestinations } from './destinations.ts';
@@ -8,7 +7,6 @@ import type { Reference } from './reference.ts';
 import type { ShownTrain, Stop } from './shown.ts';
 
 export interface StationCall {
-  readonly crs: string;
   /** The booked minute in the service id. */
   readonly bookedAt: Instant;
   readonly service: Service;
@@ -20,10 +18,12 @@ export interface StationCall {
 /** A train that may be shown, as a run and as calls. */
 export interface Service {
   readonly run: Run;
-  /** The earlier of its booked and its actual or expected start. */
+  /** As booked. */
   readonly startsAt: Instant;
   /** In running order. */
   readonly calls: readonly StationCall[];
+  /** The CRS of each of `calls`, so that finding one does not read the others. */
+  readonly callStationIds: readonly string[];
   /** The rids of the services whose train, or a part of it, makes this one. */
   readonly formedFrom: readonly string[];
   /** Where it forms each later service, by that one's rid. */
@@ -63,17 +63,18 @@ function buildStationCall(service: Service, index: number, stop: Stop, reference
     index,
     destinations: announcedDestinations(run, index, visit.falseDestination, reference),
   };
-  return { crs: ref.crs, bookedAt: ref.bookedAt, service, call, point };
+  return { bookedAt: ref.bookedAt, service, call, point };
 }
 
 export function buildService(train: ShownTrain, find: FindTrain, reference: Reference): Service {
   const run = runOf(train, find, reference);
-  const start = reaching(run.points[0]!);
   const calls: StationCall[] = [];
+  const callStationIds: string[] = [];
   const service = {
     run,
-    startsAt: Math.min(plannedAt(start), likelyAt(start)),
+    startsAt: train.schedule.startsAt,
     calls,
+    callStationIds,
     formedFrom: liveAssociations(train, 'other', ['forms', 'divides']).map(({ main }) => main.rid),
     handovers: liveAssociations(train, 'main', ['forms', 'divides']).map(({ main, other }) => ({
       rid: other.rid,
@@ -82,7 +83,9 @@ export function buildService(train: ShownTrain, find: FindTrain, reference: Refe
   };
   train.stops.forEach((stop, index) => {
     const call = buildStationCall(service, index, stop, reference);
-    if (call) calls.push(call);
+    if (!call) return;
+    calls.push(call);
+    callStationIds.push(call.point.crs!);
   });
   return service;
 }

@@ -16,6 +16,8 @@ import { hasTheDay } from './status.ts';
 import type { Period, TrainSlot } from './train-index.ts';
 
 const RUNNING_MARGIN_MS = 10 * MINUTE_MS;
+/** A train has a position from 10 minutes before it starts, and it may start early. */
+const STARTING_SOON_MS = 15 * MINUTE_MS;
 
 /** Whether a call is the one that an id named before a stop was added to the train or its journey was extended. */
 function wasKnownAs(ref: ServiceRef, { run, index }: Call): boolean {
@@ -73,11 +75,10 @@ export class StreamSource implements RailSource {
 
   async trainsAround(crs: string): Promise<Sourced<readonly Call[]>> {
     const now = this.clock.now();
-    // The whole board is collected first, so that duplicate service ids get the same ordinals as they do there.
-    const calls = await this.listedCallsAt(crs, boardPeriod('departures', now));
-    const { until } = this.runningPeriod();
-    const runningCalls = calls.filter(({ service }) => service.startsAt <= until && !this.awaitsItsTrain(service));
-    return this.sourced(around(runningCalls, now));
+    const { from } = boardPeriod('departures', now);
+    const calls = await this.listedCallsAt(crs, { from, until: now + STARTING_SOON_MS });
+    const placeableCalls = calls.filter(({ service }) => !this.awaitsItsTrain(service));
+    return this.sourced(around(placeableCalls, now));
   }
 
   async service(ref: ServiceRef): Promise<Sourced<ServiceCall> | null> {

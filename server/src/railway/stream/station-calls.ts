@@ -17,12 +17,16 @@ const JUST_GONE_MS = 10 * MINUTE_MS;
 
 const compareStrings = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 
-/** Makes calls with the same service id adjacent, in an order that all servers agree on: departures first, then by rid. */
+/**
+ * Makes calls with the same service id adjacent, in an order that all servers agree on. The train that starts first comes
+ * first, so that its ordinal does not depend on how far ahead the search looked.
+ */
 function compareCalls(a: StationCall, b: StationCall): number {
   return (
     a.bookedAt - b.bookedAt ||
     compareStrings(a.call.serviceId, b.call.serviceId) ||
     Number(!a.point.departure) - Number(!b.point.departure) ||
+    a.service.startsAt - b.service.startsAt ||
     compareStrings(a.call.run.key, b.call.run.key)
   );
 }
@@ -46,7 +50,10 @@ export async function collectCalls(
 ): Promise<StationCall[]> {
   const calls: StationCall[] = [];
   await eachInSlices(slots, (slot) => {
-    for (const call of services.getService(slot)?.calls ?? []) if (call.crs === crs) calls.push(call);
+    const service = services.getService(slot);
+    service?.callStationIds.forEach((stationId, index) => {
+      if (stationId === crs) calls.push(service.calls[index]!);
+    });
   });
   return numberDuplicateIds(calls.sort(compareCalls));
 }
