@@ -18,7 +18,10 @@ interface TrackShapes {
 export function ribbon(line: readonly Spot[], widthMetres: number, rightMetres = 0): Shape {
   'worklet';
   const edge = (metres: number) =>
-    line.map((spot, i) => ({ ...beside(spot, line[i - 1] ?? spot, line[i + 1] ?? spot, metres), up: 0 }));
+    line.map((spot, i) => {
+      const { east, north } = beside(spot, line[i - 1] ?? spot, line[i + 1] ?? spot, metres);
+      return { east, north, up: 0 };
+    });
   return edge(rightMetres - widthMetres / 2).concat(edge(rightMetres + widthMetres / 2).reverse());
 }
 

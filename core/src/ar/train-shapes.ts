@@ -47,29 +47,38 @@ function spotAlong(origin: Place, { path }: Motion, metres: number): Spot {
   return { east: east + beyond * Math.sin(bearing), north: north + beyond * Math.cos(bearing) };
 }
 
-/** Whether a shape's corners run anticlockwise as seen from a point. */
-function faces(shape: Shape, viewer: Vector): boolean {
+/** Whether the corners `a`, `b` and `c` run anticlockwise as seen from `viewer`. */
+function isFacing(a: Vector, b: Vector, c: Vector, viewer: Vector): boolean {
   'worklet';
-  const [a, b, c] = shape.map(({ east, north, up }) => ({
-    x: east - viewer.east,
-    y: north - viewer.north,
-    z: up - viewer.up,
-  }));
-  if (!a || !b || !c) return false;
-  return a.x * (b.y * c.z - b.z * c.y) + a.y * (b.z * c.x - b.x * c.z) + a.z * (b.x * c.y - b.y * c.x) < 0;
+  const normalEast = (b.north - a.north) * (c.up - a.up) - (b.up - a.up) * (c.north - a.north);
+  const normalNorth = (b.up - a.up) * (c.east - a.east) - (b.east - a.east) * (c.up - a.up);
+  const normalUp = (b.east - a.east) * (c.north - a.north) - (b.north - a.north) * (c.east - a.east);
+  return (
+    normalEast * (viewer.east - a.east) + normalNorth * (viewer.north - a.north) + normalUp * (viewer.up - a.up) > 0
+  );
 }
 
 /** A cross-section stood up a share of the way along a coach. */
-function ring(section: Section, from: Spot, to: Spot, share: number): Vector[] {
+function placeSection(section: Section, from: Spot, to: Spot, share: number): Vector[] {
   'worklet';
-  return section.map(([right, up]) => ({ ...beside(partWay(from, to, share), from, to, right), up }));
+  const { east, north } = partWay(from, to, share);
+  const right = beside({ east: 0, north: 0 }, from, to, 1);
+  return section.map((pair) => ({
+    east: east + right.east * pair[0],
+    north: north + right.north * pair[0],
+    up: pair[1],
+  }));
 }
 
-/** The panels that a cross-section sweeps out between two shares of a coach. */
-function panels(section: Section, from: Spot, to: Spot, start: number, end: number): Shape[] {
+/** The panels between two placings of one cross-section that face `viewer`. */
+function joinSections(back: Shape, front: Shape, viewer: Vector): Vector[][] {
   'worklet';
-  const [back, front] = [ring(section, from, to, start), ring(section, from, to, end)];
-  return back.slice(1).map((corner, i) => [back[i]!, corner, front[i + 1]!, front[i]!]);
+  const panels: Vector[][] = [];
+  for (let i = 1; i < back.length; i++) {
+    if (!isFacing(back[i - 1]!, back[i]!, front[i]!, viewer)) continue;
+    panels.push([back[i - 1]!, back[i]!, front[i]!, front[i - 1]!]);
+  }
+  return panels;
 }
 
 /** One part of a life-size train at its estimate, less the panels that are turned away from the viewer. */
@@ -89,11 +98,17 @@ export function trainShapes(
 
   const { end, sides, spans } = PARTS[part];
   const joints = JOINT_METRES.map((metres) => spotAlong(origin, motion, estimate.metres + metres));
-  const [tail, head] = [ring(end, joints[1]!, joints[0]!, 1), ring(end, joints.at(-2)!, joints.at(-1)!, 1)];
-  const coaches = joints
-    .slice(1)
-    .flatMap((to, i) =>
-      sides.flatMap((side) => spans.flatMap(([start, stop]) => panels(side, joints[i]!, to, start, stop))),
-    );
-  return [tail, head, ...coaches].filter((panel) => faces(panel, viewer));
+  const tail = placeSection(end, joints[1]!, joints[0]!, 1);
+  const head = placeSection(end, joints.at(-2)!, joints.at(-1)!, 1);
+  const panels = [tail, head].filter(([a, b, c]) => isFacing(a!, b!, c!, viewer));
+  for (let coach = 1; coach < joints.length; coach++) {
+    for (const [startShare, endShare] of spans) {
+      for (const side of sides) {
+        const back = placeSection(side, joints[coach - 1]!, joints[coach]!, startShare);
+        const front = placeSection(side, joints[coach - 1]!, joints[coach]!, endShare);
+        panels.push(...joinSections(back, front, viewer));
+      }
+    }
+  }
+  return panels;
 }
