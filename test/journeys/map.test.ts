@@ -17,11 +17,7 @@ const AT_FIRST = 'Map around Crystal Palace, 8.0 km across';
 const STALE_TRAIN = train({ NWD: -15, CYP: 15, GIP: 18 });
 
 /** The map of Crystal Palace at 10:05, from the real server on a feed with one train. */
-async function openMap(
-  open,
-  only,
-  { isClockStopped = false, isMotionReduced = isClockStopped, isDemoStripHidden = false } = {},
-) {
+async function openMap(open, only, { isClockStopped = false, isMotionReduced = isClockStopped } = {}) {
   const railway = await startRailway([only]);
   railway.goTo(5);
   const page = await open({
@@ -32,7 +28,6 @@ async function openMap(
   });
   if (isClockStopped) await page.clock.setFixedTime('2027-01-07T10:05:00Z');
   await page.goto('/map');
-  if (isDemoStripHidden) await page.getByRole('complementary').evaluate((strip) => (strip.style.display = 'none'));
   const map = await mapOn(page);
   const view = { centre: station('CYP'), acrossMetres: 8000, width: map.width, height: map.height };
   return { railway, page, map, pointOf: (place) => pointOnMap(place, view) };
@@ -130,8 +125,7 @@ describe('the camera', () => {
   });
 
   test('zooms about a pinch', async ({ open }) => {
-    // On the web a pinch reports window coordinates, which match the map's only without the demo strip above it.
-    const { map, landmark } = await openOnLandmark(open, { isDemoStripHidden: true });
+    const { map, landmark } = await openOnLandmark(open);
     await map.pinch(landmark, 40, 160);
     await expect.poll(map.words).toMatch(/ [23]\.\d km across/);
     await map.expectTrainAt(landmark, 12);

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnUI } from 'react-native-worklets';
 import { panBy, type CameraRig } from './camera/camera-rig';
+import { useFocalPoint } from './camera/focal-point';
 import { mapGestures } from './camera/map-gestures';
 import { useWheelAndKeys } from './camera/use-wheel-and-keys';
 import type { TrackerStore } from './tracker-store';
@@ -26,9 +27,10 @@ interface Props {
 export const MapSurface = observer(function MapSurface({ store, rig, subjectsAt, children }: Props) {
   const surface = useRef<View>(null);
   const listeners = useMemo(() => ({ onPan: () => store.releaseCamera(), onZoom: () => store.keepZoom() }), [store]);
+  const getFocalPoint = useFocalPoint(surface);
   const gestures = useMemo(
-    () => mapGestures(rig, listeners, (tap) => openTapped(subjectsAt(tap), tap, store, rig)),
-    [store, rig, listeners, subjectsAt],
+    () => mapGestures(rig, getFocalPoint, listeners, (tap) => openTapped(subjectsAt(tap), tap, store, rig)),
+    [store, rig, getFocalPoint, listeners, subjectsAt],
   );
   useWheelAndKeys(surface, rig, listeners);
 

@@ -4,6 +4,7 @@ import type { Point } from '@train-times/core/map/plane';
 import { Gesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import { jumpTo, zoomBy, type CameraRig } from './camera-rig';
+import type { GetFocalPoint } from './focal-point';
 
 const SLOP_POINTS = 8;
 const DOUBLE_TAP_MS = 250;
@@ -16,7 +17,12 @@ export interface CameraListeners {
   readonly onZoom: () => void;
 }
 
-export function mapGestures(rig: CameraRig, { onPan, onZoom }: CameraListeners, onTap: (at: Point) => void) {
+export function mapGestures(
+  rig: CameraRig,
+  getFocalPoint: GetFocalPoint,
+  { onPan, onZoom }: CameraListeners,
+  onTap: (at: Point) => void,
+) {
   const pan = Gesture.Pan()
     .minDistance(SLOP_POINTS)
     .averageTouches(true)
@@ -30,9 +36,7 @@ export function mapGestures(rig: CameraRig, { onPan, onZoom }: CameraListeners, 
 
   const pinch = Gesture.Pinch()
     .onStart(() => scheduleOnRN(onZoom))
-    .onChange(({ scaleChange, focalX, focalY }) =>
-      jumpTo(rig, zoomed(rig.viewport.get(), Math.log2(scaleChange), { x: focalX, y: focalY })),
-    );
+    .onChange((event) => jumpTo(rig, zoomed(rig.viewport.get(), Math.log2(event.scaleChange), getFocalPoint(event))));
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
