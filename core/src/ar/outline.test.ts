@@ -50,6 +50,16 @@ test('however the phone is held, track stays in the view and out of the sky', ()
   );
 });
 
+test('culling drops only the shapes that have no outline', () => {
+  const anySpot = fc.record({ east: between(-80, 80), north: between(-80, 80) });
+  fc.assert(
+    fc.property(anyHold, anySpot, anySpot, (hold, from, to) => {
+      const [eye, shape] = [eyeHeld(hold), ribbon([from, to], 3)];
+      expect(svgPathOf(eye, [shape]) === '').toBe(outlineOf(eye, shape).length === 0);
+    }),
+  );
+});
+
 test('only nearby lines are laid, and only the nearest stretch has sleepers', () => {
   const track = new TrackLines(
     [

@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 
 /** A pinch's focal point, from the map's top left corner. */
 export type GetFocalPoint = (pinch: { focalX: number; focalY: number }) => Point;
-export type UseFocalPoint = (map: RefObject<View | null>) => GetFocalPoint;
+export type UseFocalPoint = (mapRef: RefObject<View | null>) => GetFocalPoint;
 
 const getFocalPoint: GetFocalPoint = ({ focalX, focalY }) => {
   'worklet';
