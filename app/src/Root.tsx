@@ -2,6 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import { LaunchBoard } from './departures/LaunchBoard';
 import { AppModelProvider } from './model/AppModelProvider';
 import type { Services } from './platform/services';
+import { SchemeProvider } from './ui/SchemeProvider';
 
 const routes = require.context('./routes');
 
@@ -13,9 +14,11 @@ function Router() {
 export function Root({ services }: { services: Services }) {
   return (
     <AppModelProvider services={services}>
-      <LaunchBoard>
-        <Router />
-      </LaunchBoard>
+      <SchemeProvider>
+        <LaunchBoard>
+          <Router />
+        </LaunchBoard>
+      </SchemeProvider>
     </AppModelProvider>
   );
 }

@@ -3,6 +3,7 @@ import { deviceServices } from '@train-times/app/src/platform/device-services';
 import type { Services } from '@train-times/app/src/platform/services';
 import { deviceStorage } from '@train-times/app/src/platform/storage/device-storage';
 import { Root } from '@train-times/app/src/Root';
+import { SchemeProvider } from '@train-times/app/src/ui/SchemeProvider';
 import { registerRootComponent } from 'expo';
 import { demoAttitude } from './attitude/demo-attitude';
 import { demoCamera } from './camera/demo-camera';
@@ -27,7 +28,9 @@ const services: Services = {
 };
 
 registerRootComponent(() => (
-  <DemoFrame controls={controls} purchases={purchases}>
-    <Root services={services} />
-  </DemoFrame>
+  <SchemeProvider>
+    <DemoFrame controls={controls} purchases={purchases}>
+      <Root services={services} />
+    </DemoFrame>
+  </SchemeProvider>
 ));

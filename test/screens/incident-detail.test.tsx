@@ -27,6 +27,14 @@ test.each([
   expect(openUrl).toHaveBeenLastCalledWith(expected);
 });
 
+test('a link in the description opens its URL', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const url = 'https://example.com/claim';
+  await openDetail({ description: [{ kind: 'paragraph', spans: [{ text: 'Claim', url }] }] });
+  await press('Claim', 'link');
+  expect(openUrl).toHaveBeenLastCalledWith(url);
+});
+
 test('a URL that is not http(s) gets neither a button nor a link', async () => {
   const description = [{ kind: 'paragraph', spans: [{ text: 'Call us', url: 'tel:123' }] }];
   await openDetail({ pageUrl: 'javascript:alert(1)', description });

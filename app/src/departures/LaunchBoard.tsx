@@ -1,39 +1,37 @@
 import { getLinkingURL } from 'expo-linking';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useAppModel, type AppModel } from '../model/app-model';
 import { useTypeface } from '../ui/typeface';
-import { BoardStore } from './board-store';
 import { Departures } from './Departures';
 
 const WEB_ROOT_URL = /^https?:\/\/[^/]+\/$/;
 const ZERO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
-/** Returns null unless this launch opens Departures, and its board is saved. */
-function loadLaunchBoard(model: AppModel): BoardStore | null {
+/** Whether this launch opens Departures, and its board is saved. */
+function opensOnSavedBoard({ preferences, board }: AppModel): boolean {
   const launchUrl = getLinkingURL();
-  if (launchUrl && !WEB_ROOT_URL.test(launchUrl)) return null;
-  if (model.preferences.current.safetyAcceptedAt === null) return null;
-  const board = new BoardStore(model);
-  return board.answer && board;
+  if (launchUrl && !WEB_ROOT_URL.test(launchUrl)) return false;
+  return preferences.current.safetyAcceptedAt !== null && board.answer !== null;
 }
 
 /** Paints the saved board, and starts its request, before mounting `children`: the router takes much of start-up. */
 export function LaunchBoard({ children }: { children: ReactNode }) {
   const model = useAppModel();
-  const [board, setBoard] = useState(() => loadLaunchBoard(model));
+  const { board } = model;
+  const [isVisible, setIsVisible] = useState(() => opensOnSavedBoard(model));
   const isFontReady = useTypeface();
 
-  useEffect(() => board?.watch(), [board]);
-  useEffect(() => {
-    if (!board || !isFontReady) return;
-    // A timeout that is set in an animation frame runs after that frame has been painted.
-    const frameId = requestAnimationFrame(() => setTimeout(() => setBoard(null)));
+  useEffect(() => (isVisible ? board.watch() : undefined), [board, isVisible]);
+  useLayoutEffect(() => {
+    if (!isVisible || !isFontReady) return;
+    // React renders this update in a later task, so the frame that holds the board is painted first.
+    const frameId = requestAnimationFrame(() => setIsVisible(false));
     return () => cancelAnimationFrame(frameId);
-  }, [board, isFontReady]);
+  }, [isVisible, isFontReady]);
 
-  if (!board) return children;
+  if (!isVisible) return children;
   if (!isFontReady) return null;
   return (
     <SafeAreaInsetsContext value={initialWindowMetrics?.insets ?? ZERO_INSETS}>

@@ -3,12 +3,23 @@ import type { Station } from '@train-times/core/api/stations';
 import { distanceMetres } from '@train-times/core/geometry/place';
 import { stopsMeant } from '@train-times/core/stations/stops-meant';
 import { makeAutoObservable, observableRef, reaction } from 'mobx';
-import { apiPath } from '../model/api';
-import type { AppModel } from '../model/app-model';
+import { apiPath, type Api } from '../model/api';
 import { createRequest, LiveAnswer } from '../model/live-answer';
+import type { Preferences } from '../model/preferences';
+import type { Stations } from '../model/stations';
+import type { Whereabouts } from '../model/whereabouts';
+import type { Services } from '../platform/services';
 import { chooseBoard } from './choose-board';
 import { SavedBoards } from './saved-boards';
 import { walkMinutes } from './walking';
+
+interface Model {
+  readonly services: Pick<Services, 'storage'>;
+  readonly api: Api;
+  readonly stations: Stations;
+  readonly preferences: Preferences;
+  readonly whereabouts: Whereabouts;
+}
 
 /** Which board the Departures screen shows, and the best answer in hand for it. */
 export class BoardStore {
@@ -16,10 +27,10 @@ export class BoardStore {
   /** What the last answer had on offer. It outlasts that answer, so the choice stays put while another loads. */
   private lastOffer: BoardKind[] = ['departures'];
   private choice: { stationId: string | undefined; kind: BoardKind } | null = null;
-  private readonly model: AppModel;
+  private readonly model: Model;
   private readonly saved: SavedBoards;
 
-  constructor(model: AppModel) {
+  constructor(model: Model) {
     this.model = model;
     this.saved = new SavedBoards(model.services.storage);
     this.live = new LiveAnswer(model.api, () => this.path, createRequest(departuresAnswer));

@@ -23,6 +23,11 @@ test('a board survives a restart, apart from the same station under a filter', (
   expect([saved.find(key('BTN')), saved.lastStationId]).toEqual([null, 'VIC']);
 });
 
+test('a board is validated once, however often it is read', () => {
+  const saved = afterRestart([[key('ECR'), boardOf(3)]]);
+  expect(saved.find(key('ECR')).departures).toBe(saved.find(key('ECR')).departures);
+});
+
 test.each([
   { rows: 1, kept: 8 },
   { rows: 100, kept: 3 },

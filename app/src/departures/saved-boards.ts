@@ -28,6 +28,7 @@ function shortened(answer: DeparturesAnswer): DeparturesAnswer {
 /** The departure boards seen most recently, kept on the device, newest first. */
 export class SavedBoards {
   private readonly stored: StoredValue<SavedBoard[]>;
+  private readonly validatedAnswers = new WeakMap<SavedBoard, DeparturesAnswer | null>();
   private boards: SavedBoard[];
 
   constructor(storage: TextStorage) {
@@ -41,7 +42,10 @@ export class SavedBoards {
 
   find(key: BoardKey): DeparturesAnswer | null {
     const board = this.boards.find((other) => isSame(other, key));
-    return (board && departuresAnswer.safeParse(board.answer).data) ?? null;
+    if (!board) return null;
+    const answer = this.validatedAnswers.get(board) ?? departuresAnswer.safeParse(board.answer).data ?? null;
+    this.validatedAnswers.set(board, answer);
+    return answer;
   }
 
   keep(key: BoardKey, whole: DeparturesAnswer): void {

@@ -7,8 +7,8 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import MapIcon from 'lucide-react-native/icons/map';
 import Route from 'lucide-react-native/icons/route';
 import TrainFront from 'lucide-react-native/icons/train-front';
-import { Linking, StyleSheet, View } from 'react-native';
-import { toast } from '../platform/toast/toast';
+import { StyleSheet, View } from 'react-native';
+import { openUrl } from '../platform/open-url';
 import { Button } from '../ui/Button';
 import { formatMoment } from '../ui/format-time';
 import { Icon, type Glyph } from '../ui/Icon';
@@ -98,10 +98,9 @@ function Fact({ glyph, name, lines, note }: { glyph: Glyph; name: string; lines:
 
 function LinkButton({ url, ...button }: { label: string; glyph: Glyph; url: string | null }) {
   if (url === null || !isWebAddress(url)) return null;
-  const open = () => void Linking.openURL(url).catch(() => toast.error('The page could not be opened'));
   return (
     <View style={styles.link}>
-      <Button {...button} isQuiet onPress={open} />
+      <Button {...button} isQuiet onPress={() => openUrl(url)} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import { BoardStore } from '../departures/board-store';
 import { Following } from '../follow/following';
 import type { Services } from '../platform/services';
 import { CheckoutStore } from '../pro/checkout-store';
@@ -20,6 +21,7 @@ export function createAppModel(services: Services) {
   const entitlement = new EntitlementStore(api, services.storage, installId);
   const checkout = services.purchases && new CheckoutStore(services.purchases, entitlement, services.storage);
   const following = new Following(api, services, installId);
+  const board = new BoardStore({ services, api, stations, preferences, whereabouts });
   return {
     services,
     api,
@@ -31,6 +33,7 @@ export function createAppModel(services: Services) {
     entitlement,
     checkout,
     following,
+    board,
   };
 }
 

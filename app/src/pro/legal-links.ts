@@ -1,12 +1,7 @@
 import type { PlansAnswer } from '@train-times/core/api/plans';
 import FileText from 'lucide-react-native/icons/file-text';
 import Shield from 'lucide-react-native/icons/shield';
-import { Linking } from 'react-native';
-import { toast } from '../platform/toast/toast';
-
-function openUrl(url: string): void {
-  Linking.openURL(url).catch(() => toast.error('That page could not be opened.'));
-}
+import { openUrl } from '../platform/open-url';
 
 /** Omits a link whose URL the server has not supplied. */
 export function getLegalLinks(answer: PlansAnswer | null) {

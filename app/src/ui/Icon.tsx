@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { usePalette, type Colour } from './theme';
 
@@ -13,11 +14,11 @@ interface Props {
 }
 
 /** Decoration only: whatever holds an icon gives the label. */
-export function Icon({ glyph: Drawing, size = 20, colour = 'ink', isFilled = false }: Props) {
+export const Icon = memo(function Icon({ glyph: Drawing, size = 20, colour = 'ink', isFilled = false }: Props) {
   const ink = usePalette()[colour];
   return (
     <View aria-hidden>
       <Drawing size={size} color={ink} fill={isFilled ? ink : 'none'} />
     </View>
   );
-}
+});

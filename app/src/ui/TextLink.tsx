@@ -1,16 +1,21 @@
-import { Link, type ExternalPathString } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
+import { openUrl } from '../platform/open-url';
 
 /** A link to a web page, inside a `Text` whose size and colour it takes. Any other kind of address stays plain words. */
 export function TextLink({ url, children }: { url: string; children: string }) {
   if (!isWebAddress(url)) return children;
+  // Expo Router's Link would load the router before the launch board is painted.
+  const linkProps =
+    Platform.OS === 'web'
+      ? { href: url, hrefAttrs: { target: '_blank', rel: 'noreferrer' } }
+      : { onPress: () => openUrl(url) };
   return (
-    <Link href={url} target="_blank" rel="noreferrer" style={styles.link}>
+    <Text {...linkProps} role="link" style={styles.link}>
       {children}
-    </Link>
+    </Text>
   );
 }
 
-export const isWebAddress = (url: string): url is ExternalPathString => /^https?:\/\//i.test(url);
+export const isWebAddress = (url: string): boolean => /^https?:\/\//i.test(url);
 
 const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

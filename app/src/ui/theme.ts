@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 const light = {
   ground: '#FFFFFF',
@@ -48,8 +48,12 @@ export const TARGET_POINTS = 44;
 /** Keeps content to a readable width on a wide window. */
 export const readableWidth = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
-export function useScheme(): keyof typeof palettes {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+export type Scheme = keyof typeof palettes;
+
+export const SchemeContext = createContext<Scheme>('light');
+
+export function useScheme(): Scheme {
+  return use(SchemeContext);
 }
 
 export function usePalette(): Palette {
