@@ -34,6 +34,16 @@ test("the list leads with the user's station and current disruption, then status
   expect(await getIncidentRows(page).first().innerText()).toContain('May affect East Croydon');
 });
 
+test('scrolling reaches the last section', async ({ open }) => {
+  const page = await openWithFilter(open, 'All', { viewport: { width: 320, height: 568 } });
+  await getIncidentRows(page).first().hover();
+  async function scrollAndGetLastTitle() {
+    await page.mouse.wheel(0, 1000);
+    return (await getSectionTitles(page)).at(-1);
+  }
+  await expect.poll(scrollAndGetLastTitle).toBe('Starting Sat 6 Feb');
+});
+
 test('cleared and called-off incidents are not listed', async ({ open }) => {
   const page = await openWithFilter(open, 'All');
   await rows(page, /between Ely and March/).waitFor();

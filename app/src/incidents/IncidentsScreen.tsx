@@ -43,6 +43,7 @@ export const IncidentsScreen = observer(function IncidentsScreen() {
       <SearchField
         label="Station, line or operator"
         value={store.searchText}
+        onFocus={() => store.prepareSearch()}
         onChangeText={(text) => store.search(text)}
       />
       <Filters store={store} />

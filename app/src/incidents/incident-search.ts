@@ -4,7 +4,7 @@ import type { StationDirectory } from '@train-times/core/stations/station-direct
 
 type Searchable = Incident | ServiceStatus;
 
-/** Filled on the first keystroke, and released with the answer. */
+/** An entry is released with the answer that holds its item. */
 const searchTextCache = new WeakMap<Searchable, string>();
 
 function listPhrases(item: Searchable, stations: StationDirectory): string[] {
@@ -18,6 +18,11 @@ function getSearchText(item: Searchable, stations: StationDirectory): string {
   const text = searchTextCache.get(item) ?? plain(` ${listPhrases(item, stations).join(' ')}`);
   searchTextCache.set(item, text);
   return text;
+}
+
+/** Fills the cache for `items`, which the first keystroke would otherwise do. */
+export function indexForSearch(items: readonly Searchable[], stations: StationDirectory): void {
+  for (const item of items) getSearchText(item, stations);
 }
 
 /**

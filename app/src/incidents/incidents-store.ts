@@ -10,7 +10,7 @@ import { makeAutoObservable, reaction } from 'mobx';
 import type { AppModel } from '../model/app-model';
 import { createRequest, LiveAnswer } from '../model/live-answer';
 import type { StoredValue } from '../model/stored-value';
-import { createMatcher } from './incident-search';
+import { createMatcher, indexForSearch } from './incident-search';
 import { CURRENT_PATH, savedIncidents, UPCOMING_PATH } from './lists';
 import { sectionsOf, type Filter, type Section } from './sections';
 
@@ -57,6 +57,11 @@ export class IncidentsStore {
       ? createMatcher(searchText, this.model.stations.directory, answer.operators)
       : null;
     return sectionsOf({ answer, upcoming, filter, yourStations, search, now });
+  }
+
+  prepareSearch(): void {
+    const incidents = [this.answer, this.upcoming.answer].flatMap((answer) => answer?.incidents ?? []);
+    indexForSearch(incidents, this.model.stations.directory);
   }
 
   search(text: string): void {

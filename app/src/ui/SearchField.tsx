@@ -23,11 +23,12 @@ interface Props {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
   onSubmitEditing?: () => void;
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, ...input }: Props) {
+export function SearchField({ label, onFocus, ...input }: Props) {
   const { well, ink, muted } = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -43,7 +44,10 @@ export function SearchField({ label, ...input }: Props) {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setIsFocused(false)}
         style={[scaleTextStyle(textStyles.body), styles.input, { color: ink }]}
       />
