@@ -1,3 +1,5 @@
+import { useReducedMotion } from '@train-times/app/src/platform/reduced-motion';
+import { steadyTrajectory } from '@train-times/core/motion/motion.fixtures';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, Linking } from 'react-native';
 import { createPositionsAnswer, placedTrain } from '../support/placed-train';
@@ -159,3 +161,20 @@ test.each([
   expect(button('See trains on the map')).toBeOnTheScreen();
   expect(button(/Brighton/)).toBeNull();
 });
+
+test.each([true, false])(
+  'a corrected train jumps to its new position only with reduced motion: %s',
+  async (isReduced) => {
+    useReducedMotion.mockReturnValue(isReduced);
+    const leavingAt = (startsAt) =>
+      positions(
+        placedTrain(DUE_EAST, NOW, {
+          trajectory: steadyTrajectory([DUE_EAST, BESIDE_EAST_CROYDON], { startsAt, seconds: 120 }),
+        }),
+      );
+    const { server } = await openAr({ answers: leavingAt(NOW) });
+    Object.assign(server.answers, leavingAt(NOW + 60_000));
+    await wait(NOW + 30_300 - Date.now());
+    expect(button(/10:08 Brighton.*840 m/) !== null).toBe(isReduced);
+  },
+);

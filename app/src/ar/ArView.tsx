@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useAppModel } from '../model/app-model';
+import { useReducedMotion } from '../platform/reduced-motion';
 import { useIsShowing } from '../platform/use-is-showing';
 import { ArStore } from './ar-store';
 import { NoCamera, NoLocation } from './Obstacles';

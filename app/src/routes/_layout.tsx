@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { useReducedMotion } from '../platform/reduced-motion';
 import { FirstLaunch } from '../safety/FirstLaunch';
 import { AppFrame } from '../shell/AppFrame';
 import { ScreenFocusProvider } from '../shell/ScreenFocusProvider';
@@ -9,12 +10,13 @@ export { CrashScreen as ErrorBoundary } from '../shell/CrashScreen';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout() {
+  const animation = useReducedMotion() ? 'fade' : 'default';
   return (
     <AppFrame>
       <FirstLaunch>
         <Stack
           screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
-          screenOptions={{ headerShown: false }}
+          screenOptions={{ headerShown: false, animation }}
         />
       </FirstLaunch>
     </AppFrame>

@@ -1,10 +1,11 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useRef, useState, type TouchEvent } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import type { PullToRefreshProps } from './PullToRefresh';
-import { radius, space, usePalette } from './theme';
+import { Spinner } from './Spinner';
+import { radius, space } from './theme';
 import { usePending } from './use-pending';
 
 const FULL_PULL_POINTS = 110;
@@ -16,7 +17,6 @@ export function PullToRefresh({ onRefresh, children }: PullToRefreshProps) {
   const [isRefreshing, refresh] = usePending(onRefresh);
   const [pulledShare, setPulledShare] = useState(0);
   const startY = useRef<number | null>(null);
-  const { ink } = usePalette();
 
   const begin = ({ currentTarget, touches }: TouchEvent) => {
     const isAtTop = currentTarget.firstElementChild!.scrollTop <= 0;
@@ -44,7 +44,7 @@ export function PullToRefresh({ onRefresh, children }: PullToRefreshProps) {
       {children}
       {shown > 0 && (
         <Card style={[styles.disc, { opacity: shown, transform }]}>
-          {isRefreshing ? <ActivityIndicator aria-label="Refreshing" color={ink} /> : <Icon glyph={ArrowDown} />}
+          {isRefreshing ? <Spinner label="Refreshing" colour="ink" /> : <Icon glyph={ArrowDown} />}
         </Card>
       )}
     </div>

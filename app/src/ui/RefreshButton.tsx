@@ -1,9 +1,10 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Freshness } from '../model/freshness';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
-import { space, usePalette } from './theme';
+import { space } from './theme';
 import { Touchable } from './Touchable';
 import { usePending } from './use-pending';
 
@@ -19,14 +20,17 @@ const STATES = {
 export function RefreshButton({ freshness, onRefresh }: { freshness: Freshness; onRefresh: () => Promise<void> }) {
   const [isRefreshing, refresh] = usePending(onRefresh);
   const { words, tone } = STATES[freshness];
-  const colour = usePalette()[tone];
   return (
     <Touchable label={`${words}. Refresh`} onPress={refresh} style={styles.button}>
       <Text variant="tag" colour={tone}>
         {words}
       </Text>
       <View aria-hidden style={styles.icon}>
-        {isRefreshing ? <ActivityIndicator color={colour} /> : <Icon glyph={RefreshCw} colour={tone} size={14} />}
+        {isRefreshing ? (
+          <Spinner label="Refreshing" colour={tone} />
+        ) : (
+          <Icon glyph={RefreshCw} colour={tone} size={14} />
+        )}
       </View>
     </Touchable>
   );

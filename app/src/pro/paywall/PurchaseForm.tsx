@@ -1,12 +1,13 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LiveAnswer } from '../../model/live-answer';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { Spinner } from '../../ui/Spinner';
 import { Text } from '../../ui/Text';
-import { space, usePalette } from '../../ui/theme';
+import { space } from '../../ui/theme';
 import { usePending } from '../../ui/use-pending';
 import type { CheckoutStore } from '../checkout-store';
 import { DelayNotice } from '../DelayNotice';
@@ -55,9 +56,8 @@ export const PurchaseForm = observer(function PurchaseForm({ checkout, catalogue
 });
 
 const MissingPrices = observer(function MissingPrices({ catalogue }: Pick<Props, 'catalogue'>) {
-  const { muted } = usePalette();
   const [isRetrying, retry] = usePending(() => catalogue.refresh());
-  if (!catalogue.answer && !catalogue.failure) return <ActivityIndicator aria-label="Loading prices" color={muted} />;
+  if (!catalogue.answer && !catalogue.failure) return <Spinner label="Loading prices" colour="muted" />;
   return (
     <>
       <Notice
