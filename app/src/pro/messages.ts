@@ -21,7 +21,8 @@ export const DELAY_MESSAGES = {
 /** "pending" and "unconfirmed" get no toast, because `DelayNotice` shows them for as long as they last. */
 export function announceOutcome({ purchases }: CheckoutStore, outcome: CheckoutOutcome): void {
   const { name, account } = STORE_LABELS[purchases.store];
-  if (outcome === 'accepted') toast.success('Pro is on. Thank you!');
+  // At the foot of the screen it would cover Accept on the safety notice that AR opens with.
+  if (outcome === 'accepted') toast.success('Pro is on. Thank you!', { position: 'top-center' });
   if (outcome === 'cancelled') toast('Purchase cancelled. You have not been charged.');
   if (outcome === 'nothingToRestore') toast(`This ${account} has no Pro subscription to restore.`);
   if (outcome === 'refused') toast.error(`That purchase was not accepted. Check your subscriptions in ${name}.`);
