@@ -63,7 +63,7 @@ test('a free user follows a train through a platform change and a restart to arr
   expect(await findAxeViolations(page)).toEqual([]);
 
   await page.reload();
-  await advanceUntil('08:18', pinned.getByText(/^Leaves East Croydon in [34] min/));
+  await advanceUntil('08:18', pinned.getByText(/^Leaves East Croydon in [34]\smin/));
   expect(await platformAlert.count()).toBe(0);
 
   await advanceUntil('08:26', pinned.getByText(/^Next stop Clapham Junction/));

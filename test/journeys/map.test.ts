@@ -17,7 +17,7 @@ const AT_FIRST = 'Map around Crystal Palace, 8.0 km across';
 const STALE_TRAIN = train({ NWD: -15, CYP: 15, GIP: 18 });
 
 /** The map of Crystal Palace at 10:05, from the real server on a feed with one train. */
-async function openMap(open, only, { isClockStopped = false, isMotionReduced = isClockStopped } = {}) {
+async function openMap(open, only, { isClockStopped = false, isMotionReduced = isClockStopped, ...options } = {}) {
   const railway = await startRailway([only]);
   railway.goTo(5);
   const page = await open({
@@ -25,6 +25,7 @@ async function openMap(open, only, { isClockStopped = false, isMotionReduced = i
     apiUrl: railway.server.url,
     preferences: { nearestMode: false, selectedStationId: 'CYP' },
     reducedMotion: isMotionReduced ? 'reduce' : 'no-preference',
+    ...options,
   });
   if (isClockStopped) await page.clock.setFixedTime('2027-01-07T10:05:00Z');
   await page.goto('/map');
@@ -65,7 +66,7 @@ test('a train last reported 20 minutes ago is grey, and a tap on it says that it
 
   await map.tap(landmark);
   const card = page.getByRole('region', { name: /GIP|Gipsy Hill/ });
-  await expect.poll(() => card.innerText()).toMatch(/Stale\s+Estimated.*at 09:45, 2\d min ago/s);
+  await expect.poll(() => card.innerText()).toMatch(/Stale\s+Estimated.*at 09:45, 2\d\smin\sago/s);
   await map.tap({ x: 20, y: 420 });
   await card.waitFor({ state: 'detached' });
 
@@ -73,6 +74,21 @@ test('a train last reported 20 minutes ago is grey, and a tap on it says that it
   await card.getByRole('button', { name: 'Service details' }).click();
   await page.waitForURL(/\/service\/CYP-/);
 });
+
+test.for([1, 2])(
+  'on a small phone with text scaled by %i, nothing covers a tracked train',
+  async (fontScale, { open }) => {
+    const { page, map } = await openMap(open, train({ NWD: 0, CYP: 10, GIP: 13 }), {
+      viewport: { width: 320, height: 640 },
+      fontScale,
+    });
+    await page.getByRole('button', { name: 'List the trains' }).click();
+    await page.getByRole('button', { name: /^Train to/ }).click();
+    await page.getByRole('switch', { name: 'Keep in view' }).waitFor();
+    const isCentred = ({ x }) => Math.abs(x - map.width / 2) < 3;
+    await expect.poll(async () => (await map.markers()).filter(isCentred)).toHaveLength(1);
+  },
+);
 
 test('a tap on a station opens its board, and the map moves there', async ({ open }) => {
   const { page, map, pointOf } = await openOnLandmark(open);

@@ -1,3 +1,4 @@
+import { useReducedMotion } from '@train-times/app/src/platform/reduced-motion';
 import { encodePath, pathThrough } from '@train-times/core/geometry/path';
 import { distanceBetween } from '@train-times/core/map/plane';
 import { steadyTrajectory } from '@train-times/core/motion/motion.fixtures';
@@ -188,4 +189,25 @@ test('drawing and polling stop while another tab is showing', async () => {
   await press('Map', 'tab');
   await wait(800);
   expect(pointsFrom(markers()[0], BEND)).toBeGreaterThan(15);
+});
+
+describe.each([true, false])('when reduced motion is %s', (isReduced) => {
+  beforeEach(() => void useReducedMotion.mockReturnValue(isReduced));
+
+  test(`a corrected train ${isReduced ? 'jumps' : 'slides'} to its new position`, async () => {
+    const { server } = await openMap([running()]);
+    // Half a minute later than first thought, which puts it back at the bend when the next answer comes.
+    const trajectory = steadyTrajectory(LINE, { startsAt: NOW - 4.5 * MINUTE_MS, seconds: 600 });
+    server.answers['/positions'] = () => createPositionsAnswer([running({ trajectory })], Date.now());
+    await wait(NOW + 30_300 - Date.now());
+    expect(pointsFrom(markers()[0], BEND) < 2).toBe(isReduced);
+  });
+
+  test(`the camera ${isReduced ? 'jumps' : 'glides'} to a new zoom`, async () => {
+    await openMap([standingAtA()]);
+    await press('Zoom in');
+    await wait(100);
+    const expected = pointOnMap(A, { centre: EAST_CROYDON, acrossMetres: 4000, ...SIZE });
+    expect(distanceBetween(markers()[0], expected) < 2).toBe(isReduced);
+  });
 });

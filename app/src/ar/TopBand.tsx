@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../ui/Text';
+import { MaxTextScale } from '../ui/text-scale';
 import { palettes, space } from '../ui/theme';
 
 /** Dark enough for light text to be read over the brightest sky. */
@@ -17,15 +18,11 @@ export function TopBand({ children }: { children?: ReactNode }) {
     <View style={{ backgroundColor: SHADE, paddingTop: useSafeAreaInsets().top }}>
       <StatusBar style="light" />
       {children}
-      <Text
-        role="heading"
-        aria-level={1}
-        variant="detail"
-        maxFontSizeMultiplier={MAX_BANNER_SCALE}
-        style={styles.banner}
-      >
-        Estimated positions · not all trains shown · freight never shown
-      </Text>
+      <MaxTextScale value={MAX_BANNER_SCALE}>
+        <Text role="heading" aria-level={1} variant="detail" style={styles.banner}>
+          Estimated positions · not all trains shown · freight never shown
+        </Text>
+      </MaxTextScale>
     </View>
   );
 }

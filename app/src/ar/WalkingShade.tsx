@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.m,
-    padding: space.xxl,
+    padding: space.l,
     backgroundColor: SHADE,
   },
   words: { maxWidth: 340, textAlign: 'center', color: palettes.dark.ink },

@@ -8,10 +8,15 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { useIsStacked } from '../ui/text-scale';
 import { radius, space, usePalette } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { useRoomForText } from '../ui/use-room-for-text';
 import type { BoardStore } from './board-store';
+
+/** What the margins, the arrow and the three buttons take of the window's width. */
+const CONTROLS_POINTS = 210;
+const LETTER_POINTS = 10;
 
 export const DestinationFilter = observer(function DestinationFilter({
   board,
@@ -27,27 +32,37 @@ export const DestinationFilter = observer(function DestinationFilter({
     if (board.kind === 'arrivals') board.showKind('departures');
     router.navigate(`/destination?from=${station.id}`);
   };
+  const well = [styles.filter, { backgroundColor: usePalette().well }];
+  const maxWordLength = Math.max(...label.split(/[ -]/).map((word) => word.length));
+  const isStacked = useIsStacked(CONTROLS_POINTS + maxWordLength * LETTER_POINTS);
+  const hasRoomForArrow = !useIsStacked();
+  const buttons = destination && (
+    <>
+      <IconButton label="Return journey" glyph={ArrowUpDown} onPress={() => board.showReturnJourney()} />
+      <IconButton label="Clear destination" glyph={X} onPress={() => board.clearDestination()} />
+    </>
+  );
   return (
-    <View style={[styles.filter, useRoomForText(170), { backgroundColor: usePalette().well }]}>
-      <Touchable label={label} onPress={pick} style={[styles.choice, useRoomForText(110)]}>
-        <Icon glyph={ArrowRight} colour={colour} size={18} />
-        <Text variant="strong" colour={colour} style={styles.name}>
-          {destination?.name ?? label}
-        </Text>
-      </Touchable>
-      {destination && (
-        <>
-          <IconButton label="Return journey" glyph={ArrowUpDown} onPress={() => board.showReturnJourney()} />
-          <IconButton label="Clear destination" glyph={X} onPress={() => board.clearDestination()} />
-        </>
-      )}
-    </View>
+    <>
+      <View style={[well, useRoomForText(170), isStacked && styles.fullWidth]}>
+        <Touchable label={label} onPress={pick} style={styles.choice}>
+          {hasRoomForArrow && <Icon glyph={ArrowRight} colour={colour} size={18} />}
+          <Text variant="strong" colour={colour} style={styles.name}>
+            {destination?.name ?? label}
+          </Text>
+        </Touchable>
+        {!isStacked && buttons}
+      </View>
+      {isStacked && buttons && <View style={well}>{buttons}</View>}
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  filter: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', borderRadius: radius.m },
+  filter: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.m },
+  fullWidth: { flexBasis: '100%' },
   choice: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,

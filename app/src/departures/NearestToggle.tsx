@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useIsStacked } from '../ui/text-scale';
 import { radius, space, usePalette } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import type { BoardStore } from './board-store';
@@ -12,6 +13,7 @@ import { followNearest } from './follow-nearest';
 export const NearestToggle = observer(function NearestToggle({ board }: { board: BoardStore }) {
   const { isNearest, destination } = board;
   const { ink, well } = usePalette();
+  const hasLabel = useIsStacked() || !destination;
   const colour = isNearest ? 'onInk' : 'ink';
   return (
     <Touchable
@@ -22,7 +24,7 @@ export const NearestToggle = observer(function NearestToggle({ board }: { board:
       style={[styles.toggle, { backgroundColor: isNearest ? ink : well }]}
     >
       <Icon glyph={Navigation} colour={colour} size={16} isFilled={isNearest} />
-      {!destination && (
+      {hasLabel && (
         <Text variant="label" colour={colour}>
           Nearest
         </Text>

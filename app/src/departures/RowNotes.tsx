@@ -26,7 +26,9 @@ export function RowNotes({ words: { warnings, reason, badges, leave } }: { words
           {leave && (
             <View style={styles.leave}>
               <Icon glyph={Footprints} size={14} />
-              <Text variant="detail">{leave}</Text>
+              <Text variant="detail" style={styles.shrinking}>
+                {leave}
+              </Text>
             </View>
           )}
         </View>
@@ -37,5 +39,6 @@ export function RowNotes({ words: { warnings, reason, badges, leave } }: { words
 
 const styles = StyleSheet.create({
   marks: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s, rowGap: space.xs, marginTop: 2 },
-  leave: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  shrinking: { flexShrink: 1 },
+  leave: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -11,8 +11,9 @@ import { Badge } from '../ui/Badge';
 import { Chip } from '../ui/Chip';
 import { formatDistance } from '../ui/format-distance';
 import { IconButton } from '../ui/IconButton';
-import { dotted } from '../ui/phrases';
+import { dotted, preventWrap } from '../ui/phrases';
 import { Text } from '../ui/Text';
+import { useIsStacked } from '../ui/text-scale';
 import { space } from '../ui/theme';
 import type { BoardStore } from './board-store';
 
@@ -30,22 +31,25 @@ export const StationHeading = observer(function StationHeading({
 }) {
   const { units } = useAppModel().preferences.current;
   const { metresAway, walkMinutes, isNearest, isLocating, interchanges } = board;
+  const isStacked = useIsStacked();
   const whereabouts =
     metresAway === null
       ? isNearest && (isLocating ? 'Finding you…' : 'Can’t find you')
-      : dotted(formatDistance(metresAway, units), walkMinutes !== null && `${walkMinutes} min walk`);
+      : dotted(formatDistance(metresAway, units), walkMinutes !== null && preventWrap(`${walkMinutes} min walk`));
   return (
     <>
-      <View style={styles.top}>
-        <View style={styles.facts}>
+      <View style={[styles.top, isStacked && styles.stackedTop]}>
+        <View style={[styles.facts, !isStacked && styles.fill]}>
           <Badge label={STATION_TYPES[station.type].name} />
           <Text variant="detail" colour="muted">
             {whereabouts}
           </Text>
         </View>
-        <IconButton label="Share this board" glyph={Share} onPress={() => shareBoard(station, board.destination)} />
-        <FavouriteStar station={station} />
-        <SettingsButton />
+        <View style={styles.actions}>
+          <IconButton label="Share this board" glyph={Share} onPress={() => shareBoard(station, board.destination)} />
+          <FavouriteStar station={station} />
+          <SettingsButton />
+        </View>
       </View>
       <View style={styles.title}>
         <Text role="heading" aria-level={1} variant="title" style={styles.name}>
@@ -66,7 +70,10 @@ export const StationHeading = observer(function StationHeading({
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingLeft: space.l, paddingBottom: 0 },
-  facts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  stackedTop: { flexWrap: 'wrap-reverse' },
+  fill: { flex: 1 },
+  actions: { flexDirection: 'row', marginLeft: 'auto' },
+  facts: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
   title: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -74,5 +81,5 @@ const styles = StyleSheet.create({
     columnGap: space.s,
     paddingHorizontal: space.l,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

@@ -9,6 +9,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
+import { TrainColumns } from '../departures/TrainColumns';
 import { useNow } from '../model/use-now';
 import { servicePath } from '../service/service-path';
 import { Card } from '../ui/Card';
@@ -16,11 +17,10 @@ import { formatMinutes } from '../ui/format-time';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
-import { dotted, spoken } from '../ui/phrases';
+import { dotted, preventWrap, spoken } from '../ui/phrases';
 import { PlatformBadge } from '../ui/PlatformBadge';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
-import { useRoomForText } from '../ui/use-room-for-text';
 import { JourneyProgress } from './JourneyProgress';
 import type { Follow } from './saved-follows';
 
@@ -29,8 +29,9 @@ function getTitle({ phase, headline, isLive, hasEnded, departsAt, arrivesAt }: F
   const eventAt = phase === 'waiting' ? departsAt : arrivesAt;
   if (!isLive || hasEnded || eventAt === null) return headline;
   const minutes = minutesUntil(eventAt, now);
-  if (phase === 'waiting') return minutes === 0 ? `${headline} now` : `${headline} in ${formatMinutes(minutes)}`;
-  return dotted(headline, minutes === 0 ? 'due now' : `${formatMinutes(minutes)} to go`);
+  const duration = preventWrap(formatMinutes(minutes));
+  if (phase === 'waiting') return minutes === 0 ? `${headline} now` : `${headline} in ${duration}`;
+  return dotted(headline, minutes === 0 ? 'due now' : `${duration} to go`);
 }
 
 function getGlyph({ phase, hasEnded }: FollowState) {
@@ -43,6 +44,7 @@ export function FollowCard({ follow, onStop }: { follow: Follow; onStop: () => v
   const state = ageFollowState(follow.state, now);
   const { row, caption, portionAdvice, formerPlatform, trainName } = state;
   const staleNote = state.isLive ? null : dotted('Not live', `last updated ${state.updatedTime}`);
+  const hasPlatform = state.phase === 'waiting' || row.platform !== null;
   const titleColour = row.isCancelled ? 'bad' : 'ink';
   const rowText = { colour: row.isCancelled ? 'muted' : 'ink', style: row.isCancelled && styles.cancelled } as const;
   const label = spoken(
@@ -70,29 +72,26 @@ export function FollowCard({ follow, onStop }: { follow: Follow; onStop: () => v
       </View>
       <ListRow label={label} onPress={() => router.navigate(servicePath(follow.serviceId))}>
         <View style={styles.body}>
-          <View style={styles.columns}>
-            <View style={styles.timeColumn}>
-              <Text variant="time" {...rowText}>
-                {row.time}
-              </Text>
-              <Text variant="label" colour={row.tone}>
-                {row.status}
-              </Text>
-            </View>
-            <View style={[styles.destinationColumns, useRoomForText(160)]}>
-              <View style={styles.destination}>
-                <Text variant="strong" {...rowText}>
-                  {row.destination}
+          <TrainColumns
+            time={
+              <>
+                <Text variant="time" {...rowText}>
+                  {row.time}
                 </Text>
-                <Text variant="detail" colour="muted">
-                  {caption}
+                <Text variant="label" colour={row.tone}>
+                  {row.status}
                 </Text>
-              </View>
-              {(state.phase === 'waiting' || row.platform !== null) && (
-                <PlatformBadge platform={row.platform} formerPlatform={formerPlatform} />
-              )}
-            </View>
-          </View>
+              </>
+            }
+            platform={hasPlatform && <PlatformBadge platform={row.platform} formerPlatform={formerPlatform} />}
+          >
+            <Text variant="strong" {...rowText}>
+              {row.destination}
+            </Text>
+            <Text variant="detail" colour="muted">
+              {caption}
+            </Text>
+          </TrainColumns>
           {[portionAdvice, staleNote].filter(Boolean).map((warning) => (
             <Text key={warning} variant="label" colour="warning">
               {warning}
@@ -110,9 +109,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingLeft: space.l, paddingRight: space.xs },
   title: { flex: 1, paddingVertical: space.s },
   body: { flex: 1, gap: space.s },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
-  timeColumn: { minWidth: 78 },
-  destinationColumns: { flexDirection: 'row', gap: space.s },
-  destination: { flex: 1, gap: 2, paddingTop: 5 },
   cancelled: { textDecorationLine: 'line-through' },
 });

@@ -5,6 +5,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useIsStacked } from '../ui/text-scale';
 import { TextLink } from '../ui/TextLink';
 import { space } from '../ui/theme';
 
@@ -34,10 +35,11 @@ const POINTS = [
 ];
 
 export function SafetyText() {
+  const isStacked = useIsStacked();
   return (
     <View style={styles.points}>
       {POINTS.map(({ glyph, title, text }) => (
-        <View key={title} style={styles.point}>
+        <View key={title} style={isStacked ? styles.stackedPoint : styles.point}>
           <Icon glyph={glyph} size={24} />
           <View style={styles.words}>
             <Text role="heading" aria-level={2} variant="strong">
@@ -60,5 +62,6 @@ export function SafetyText() {
 const styles = StyleSheet.create({
   points: { gap: space.xl, padding: space.xl },
   point: { flexDirection: 'row', gap: space.l },
-  words: { flex: 1, gap: space.xs },
+  stackedPoint: { gap: space.s },
+  words: { flexShrink: 1, gap: space.xs },
 });

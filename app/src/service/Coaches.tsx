@@ -2,13 +2,16 @@ import type { Formation } from '@train-times/core/api/service';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Toilet from 'lucide-react-native/icons/toilet';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../ui/font-scale';
 import { Icon } from '../ui/Icon';
 import { spoken } from '../ui/phrases';
 import { Text } from '../ui/Text';
+import { useIsStacked } from '../ui/text-scale';
 import { radius, space, usePalette } from '../ui/theme';
 
 type Coach = Formation['coaches'][number];
 
+const LABEL_POINTS = 20;
 const SEATING = { first: 'first class', standard: 'standard class', mixed: 'first and standard class' };
 const TOILETS = {
   standard: { words: 'toilet', glyph: Toilet },
@@ -17,6 +20,8 @@ const TOILETS = {
 
 function CoachDrawing({ label, seating, toilet, loadingPercent }: Coach) {
   const { ink, muted, ground } = usePalette();
+  // With large text the train takes several lines, on which the coaches must still be of one length.
+  const fixedWidth = { flexGrow: 0, width: LABEL_POINTS * useFontScale() };
   const words = spoken(
     `Coach ${label}`,
     seating && SEATING[seating],
@@ -24,7 +29,7 @@ function CoachDrawing({ label, seating, toilet, loadingPercent }: Coach) {
     loadingPercent !== null && `${loadingPercent}% full`,
   );
   return (
-    <View accessible role="img" aria-label={words} style={styles.coach}>
+    <View accessible role="img" aria-label={words} style={[styles.coach, useIsStacked() && fixedWidth]}>
       <Text variant="tag">{label}</Text>
       <View style={[styles.body, { borderColor: ink, backgroundColor: ground }]}>
         <View style={{ height: `${loadingPercent ?? 0}%`, backgroundColor: muted }} />

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { dotted } from '../ui/phrases';
 import { PlatformBadge } from '../ui/PlatformBadge';
 import { Text } from '../ui/Text';
+import { useIsStacked } from '../ui/text-scale';
 import { space } from '../ui/theme';
-import { useRoomForText } from '../ui/use-room-for-text';
 import { serviceName } from './service-name';
 
 interface Props {
@@ -17,13 +17,18 @@ interface Props {
 
 export function ServiceHeading({ service, facts, children }: Props) {
   const start = service.callingPoints[service.boardIndex]!;
+  const isStacked = useIsStacked();
+  const title = (
+    <Text role="heading" aria-level={2} variant="time">
+      {serviceName(service)}
+    </Text>
+  );
   return (
     <View style={styles.top}>
+      {isStacked && title}
       <View style={styles.heading}>
-        <View style={[styles.words, useRoomForText(200)]}>
-          <Text role="heading" aria-level={2} variant="time">
-            {serviceName(service)}
-          </Text>
+        <View style={styles.words}>
+          {!isStacked && title}
           <Text variant="detail" colour="muted">
             {dotted(start.name, facts)}
           </Text>
@@ -37,6 +42,6 @@ export function ServiceHeading({ service, facts, children }: Props) {
 
 const styles = StyleSheet.create({
   top: { gap: space.m, paddingHorizontal: space.l, paddingTop: space.xs },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m, paddingBottom: space.xs },
-  words: { gap: space.xs },
+  heading: { flexDirection: 'row', gap: space.m, paddingBottom: space.xs },
+  words: { flex: 1, gap: space.xs },
 });

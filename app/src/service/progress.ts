@@ -3,6 +3,7 @@ import { minutesBetween } from '@train-times/core/railway/lateness';
 import type { Instant } from '@train-times/core/time/instant';
 import { railClock } from '@train-times/core/time/rail-time';
 import { formatMinutes } from '../ui/format-time';
+import { preventWrap } from '../ui/phrases';
 
 const REPORT_VERBS = { arrived: 'Arrived at', departed: 'Left', passed: 'Passed' };
 
@@ -11,7 +12,7 @@ export function reportWords(report: NonNullable<TrainSummary['lastReport']>, now
   const at = Date.parse(report.at);
   const minutesAgo = minutesBetween(at, now);
   const age = minutesAgo > 0 ? `${formatMinutes(minutesAgo)} ago` : 'just now';
-  return `${REPORT_VERBS[report.event]} ${report.name} at ${railClock(at)}, ${age}`;
+  return `${REPORT_VERBS[report.event]} ${report.name} at ${railClock(at)}, ${preventWrap(age)}`;
 }
 
 export function lastReportWords(service: ServiceDetail, now: Instant): string {

@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { MaxTextScale } from '../ui/text-scale';
 import { radius, readableWidth, space, usePalette } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
@@ -17,6 +18,9 @@ const TABS = [
   { route: 'ar', label: 'AR', glyph: ScanEye },
   { route: 'incidents', label: 'Incidents', glyph: TriangleAlert },
 ];
+
+/** The largest scale at which the five labels fit side by side. */
+const MAX_LABEL_SCALE = 1.15;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const palette = usePalette();
@@ -40,9 +44,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <View style={[styles.marker, isCurrent && { backgroundColor: palette.ink }]}>
                 <Icon glyph={glyph} colour={isCurrent ? 'onInk' : 'muted'} />
               </View>
-              <Text variant="tag" colour={isCurrent ? 'ink' : 'muted'} maxFontSizeMultiplier={1.2}>
-                {label}
-              </Text>
+              <MaxTextScale value={MAX_LABEL_SCALE}>
+                <Text variant="tag" colour={isCurrent ? 'ink' : 'muted'}>
+                  {label}
+                </Text>
+              </MaxTextScale>
             </Touchable>
           );
         })}
@@ -54,6 +60,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
   tabs: { ...readableWidth, flexDirection: 'row', paddingHorizontal: space.xs },
-  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
-  marker: { paddingHorizontal: 14, paddingVertical: 5, borderRadius: radius.round },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: 2, paddingVertical: 6 },
+  marker: { paddingHorizontal: 13, paddingVertical: 5, borderRadius: radius.round },
 });

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { useEscapeKey, useHeadingFocus } from '../ui/keyboard';
-import { MAX_OVERLAY_SCALE, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
+import { MAX_OVERLAY_SCALE, MaxTextScale } from '../ui/text-scale';
 import { space } from '../ui/theme';
 
 interface Props {
@@ -23,18 +24,14 @@ export function Sheet({ title, subtitle, emblem, onClose, children }: Props) {
       <View style={styles.header}>
         {emblem}
         <View aria-live="polite" style={styles.words}>
-          <Text
-            ref={useHeadingFocus()}
-            role="heading"
-            aria-level={2}
-            variant="heading"
-            maxFontSizeMultiplier={MAX_OVERLAY_SCALE}
-          >
-            {title}
-          </Text>
-          <Text variant="detail" colour="muted" maxFontSizeMultiplier={MAX_OVERLAY_SCALE}>
-            {subtitle}
-          </Text>
+          <MaxTextScale value={MAX_OVERLAY_SCALE}>
+            <Text ref={useHeadingFocus()} role="heading" aria-level={2} variant="heading">
+              {title}
+            </Text>
+            <Text variant="detail" colour="muted">
+              {subtitle}
+            </Text>
+          </MaxTextScale>
         </View>
         <IconButton label="Close" glyph={X} colour="muted" onPress={onClose} />
       </View>

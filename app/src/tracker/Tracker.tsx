@@ -1,14 +1,14 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { Suspense, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppModel } from '../model/app-model';
 import { useWatch } from '../model/use-watch';
+import { useReducedMotion } from '../platform/reduced-motion';
 import { lazyWithSkia } from '../platform/skia/lazy-with-skia';
-import { MAX_OVERLAY_SCALE, MaxTextScale } from '../ui/Text';
-import { space } from '../ui/theme';
+import { MAX_OVERLAY_SCALE, MaxTextScale } from '../ui/text-scale';
+import { space, TARGET_POINTS } from '../ui/theme';
 import { useCamera } from './camera/use-camera';
 import { useMapColours } from './map-colours';
 import { MapControls } from './MapControls';
@@ -22,6 +22,9 @@ import { useFurniture } from './use-furniture';
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- import() would add a chunk: see spatial-chunk.ts.
 const MapCanvas = lazyWithSkia(() => require('./MapCanvas') as typeof import('./MapCanvas'));
 
+/** The least height of map that stays uncovered, for the selected train. */
+const MIN_CLEAR_POINTS = 64;
+
 export default observer(function Tracker() {
   const model = useAppModel();
   const isMotionReduced = useReducedMotion();
@@ -31,21 +34,30 @@ export default observer(function Tracker() {
   const { rig, onLayout } = useCamera(store);
   const { mapRef, headerRef, scaleRef, controlsRef, sheetRef, hiddenBoxes } = useFurniture();
   useServiceLink(store);
+  const topInset = useSafeAreaInsets().top;
+
+  function updateMaxFollowY({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const controlsTop = topInset + layout.y + layout.height - TARGET_POINTS;
+    // A browser gives a hidden tab no size.
+    if (layout.height > 0) rig.maxFollowY.set(controlsTop - MIN_CLEAR_POINTS / 2);
+  }
 
   return (
     <View ref={mapRef} onLayout={onLayout} style={[styles.screen, { backgroundColor: useMapColours().land }]}>
       <Suspense>
         <MapCanvas store={store} rig={rig} hiddenBoxes={hiddenBoxes} />
       </Suspense>
-      <View style={[styles.overlay, { marginTop: useSafeAreaInsets().top }]}>
+      <View style={[styles.overlay, { marginTop: topInset }]}>
         <View ref={headerRef} style={styles.panel}>
           <MaxTextScale value={MAX_OVERLAY_SCALE}>
             <MapHeader store={store} />
           </MaxTextScale>
         </View>
-        <View style={styles.instruments}>
+        <View onLayout={updateMaxFollowY} style={[styles.instruments, !store.isListOpen && styles.clear]}>
           <View ref={scaleRef}>
-            <ScaleBar viewport={rig.viewport} />
+            <MaxTextScale value={MAX_OVERLAY_SCALE}>
+              <ScaleBar viewport={rig.viewport} />
+            </MaxTextScale>
           </View>
           <View ref={controlsRef}>
             <MapControls store={store} rig={rig} />
@@ -82,6 +94,7 @@ const styles = StyleSheet.create({
   overlay: { flex: 1, gap: space.s, padding: space.m, pointerEvents: 'box-none' },
   panel: { width: '100%', maxWidth: 420 },
   sheet: { flexShrink: 1 },
+  clear: { minHeight: TARGET_POINTS + MIN_CLEAR_POINTS },
   instruments: {
     flexGrow: 1,
     flexDirection: 'row',

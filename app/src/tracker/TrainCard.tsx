@@ -18,6 +18,7 @@ import { Icon, type Glyph } from '../ui/Icon';
 import { dotted } from '../ui/phrases';
 import { positionStatus } from '../ui/position-status';
 import { Text } from '../ui/Text';
+import { useIsStacked } from '../ui/text-scale';
 import { space } from '../ui/theme';
 import { callWords } from './map-words';
 import { Sheet } from './Sheet';
@@ -25,11 +26,16 @@ import { StatusMark } from './StatusMark';
 import type { TrackerStore } from './tracker-store';
 import { markOf } from './train-marks';
 
+const MIN_UNSCROLLED_POINTS = 280;
+
 export const TrainCard = observer(function TrainCard({ store, train }: { store: TrackerStore; train: TrainMarker }) {
   const now = useNow();
   const { tone, words } = positionStatus(train, now);
   const mark = markOf(train, now);
   const detail = store.live.detailOf(train.runKey);
+  const facts = detail && <Facts detail={detail} isStale={mark === 'stale'} />;
+  // With large text the card scrolls, and buttons at its end would be out of sight.
+  const hasButtonsFirst = useIsStacked(MIN_UNSCROLLED_POINTS);
   return (
     <Sheet
       title={train.destinationName}
@@ -43,7 +49,7 @@ export const TrainCard = observer(function TrainCard({ store, train }: { store: 
           <Badge label="Estimated" />
           {detail?.isLive === false && <Badge label="No longer live" tone="warning" />}
         </View>
-        {detail && <Facts detail={detail} isStale={mark === 'stale'} />}
+        {!hasButtonsFirst && facts}
         <View style={styles.row}>
           <Chip
             role="switch"
@@ -54,6 +60,7 @@ export const TrainCard = observer(function TrainCard({ store, train }: { store: 
           />
           <Chip label="Service details" glyph={Route} onPress={() => router.push(servicePath(train.serviceId))} />
         </View>
+        {hasButtonsFirst && facts}
       </ScrollView>
     </Sheet>
   );

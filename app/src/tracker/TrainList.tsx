@@ -11,6 +11,7 @@ import { ListRow } from '../ui/ListRow';
 import { spoken } from '../ui/phrases';
 import { positionStatus } from '../ui/position-status';
 import { Text } from '../ui/Text';
+import { useIsStacked } from '../ui/text-scale';
 import { countWords } from './map-words';
 import { Sheet } from './Sheet';
 import { StatusMark } from './StatusMark';
@@ -55,7 +56,7 @@ function TrainRow({ train, motion, onPress }: MovingTrain & { onPress: () => voi
   }, [stations, clock, motion]);
   return (
     <ListRow label={spoken(`Train to ${train.destinationName}`, words, `estimated near ${near}`)} onPress={onPress}>
-      <StatusMark mark={markOf(train, now)} size={24} />
+      {!useIsStacked() && <StatusMark mark={markOf(train, now)} size={24} />}
       <View style={styles.words}>
         <Text variant="strong">{train.destinationName}</Text>
         <Text variant="detail" colour="muted">

@@ -33,7 +33,7 @@ export function Chip({ label, glyph, swatch, role = 'button', isOn, ...props }: 
 }
 
 const styles = StyleSheet.create({
-  target: { flexShrink: 1, justifyContent: 'center' },
+  target: { flexShrink: 1, justifyContent: 'center', paddingVertical: space.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

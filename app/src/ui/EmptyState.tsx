@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
+import { useIsStacked } from './text-scale';
 import { space } from './theme';
 
 interface Props {
@@ -15,7 +16,7 @@ interface Props {
 
 export function EmptyState({ glyph, title, advice, children }: Props) {
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, useIsStacked() && styles.wide]}>
       <Icon glyph={glyph} colour="muted" size={36} />
       <Text role="heading" aria-level={2} variant="heading" style={styles.centred}>
         {title}
@@ -39,6 +40,7 @@ const styles = StyleSheet.create({
     maxWidth: 400,
     padding: space.xxl,
   },
+  wide: { paddingHorizontal: space.l },
   centred: { maxWidth: '100%', textAlign: 'center' },
   actions: { alignSelf: 'stretch', gap: space.s, marginTop: space.s },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
+import { useIsStacked } from './text-scale';
 import { radius, space, usePalette, type Tone } from './theme';
 
 interface Props {
@@ -14,7 +15,7 @@ interface Props {
 export function Notice({ glyph, title, detail, tone = 'warning' }: Props) {
   return (
     <View role="status" aria-live="polite" style={[styles.notice, { backgroundColor: usePalette()[`${tone}Wash`] }]}>
-      <Icon glyph={glyph} colour={tone} size={18} />
+      {!useIsStacked() && <Icon glyph={glyph} colour={tone} size={18} />}
       <View style={styles.words}>
         <Text variant="label">{title}</Text>
         {detail !== undefined && <Text variant="detail">{detail}</Text>}

@@ -6,6 +6,7 @@ import { IconButton } from './IconButton';
 import { useHeadingFocus } from './keyboard';
 import { Text } from './Text';
 import { space } from './theme';
+import { useRoomForText } from './use-room-for-text';
 
 /** A screen that was opened by a link may have nothing behind it. */
 export function goBack(): void {
@@ -18,15 +19,15 @@ export function ScreenHeader({ title, children }: { title: string; children?: Re
   return (
     <View style={styles.header}>
       <IconButton label="Back" glyph={ArrowLeft} onPress={goBack} />
-      <Text ref={useHeadingFocus()} role="heading" aria-level={1} variant="strong" style={styles.title}>
+      <Text ref={useHeadingFocus()} role="heading" aria-level={1} variant="strong" style={useRoomForText(60)}>
         {title}
       </Text>
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.xs },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs, padding: space.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginLeft: 'auto' },
 });

@@ -1,7 +1,8 @@
-import { createContext, use, type Ref } from 'react';
+import { use, type Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { scaleTextStyle } from './font-scale';
-import { usePalette, type Colour } from './theme';
+import { fitLimitToWindow, MaxTextScale } from './text-scale';
+import { palettes, useScheme, type Colour, type Palette } from './theme';
 import { typeface } from './typeface';
 
 export const textStyles = StyleSheet.create({
@@ -16,16 +17,16 @@ export const textStyles = StyleSheet.create({
   tag: { fontFamily: typeface.strong, fontSize: 12 },
 });
 
+function createColourStyles(palette: Palette) {
+  return StyleSheet.create(Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])));
+}
+
+const COLOUR_STYLES = { light: createColourStyles(palettes.light), dark: createColourStyles(palettes.dark) };
+
 type Variant = keyof typeof textStyles;
 
 /** As in the system's own styles, large text grows less than body text, so that a long word still fits on one line. */
-const MAX_SCALE_BY_VARIANT: Partial<Record<Variant, number>> = { title: 1.5, time: 1.6, heading: 1.8 };
-
-/** The limit for text over the map or the camera, which would otherwise cover the view. */
-export const MAX_OVERLAY_SCALE = 1.3;
-
-/** Limits the scale of every `Text` inside it. */
-export const MaxTextScale = createContext<number | null>(null);
+const MAX_SCALE_BY_VARIANT: Partial<Record<Variant, number>> = { title: 1.35, time: 1.55, heading: 1.8 };
 
 interface Props extends TextProps {
   variant?: Variant;
@@ -34,8 +35,9 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', colour = 'ink', style, ...props }: Props) {
-  const textStyle = [textStyles[variant], { color: usePalette()[colour] }, style];
-  const maxScale = props.maxFontSizeMultiplier ?? use(MaxTextScale) ?? MAX_SCALE_BY_VARIANT[variant];
+  const textStyle = [textStyles[variant], COLOUR_STYLES[useScheme()][colour], style];
+  const limit = use(MaxTextScale) ?? MAX_SCALE_BY_VARIANT[variant];
+  const maxScale = props.maxFontSizeMultiplier ?? (limit && fitLimitToWindow(limit));
   const scaledStyle = props.allowFontScaling === false ? textStyle : scaleTextStyle(textStyle, maxScale);
   return <NativeText {...props} maxFontSizeMultiplier={maxScale} style={scaledStyle} />;
 }

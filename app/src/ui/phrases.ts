@@ -5,3 +5,6 @@ export const dotted = (...phrases: Phrase[]): string => phrases.filter(Boolean).
 
 /** The facts that are known, as one sentence for a screen reader. */
 export const spoken = (...phrases: Phrase[]): string => phrases.filter(Boolean).join(', ');
+
+/** `phrase` with no-break spaces, so that it stays on one line. */
+export const preventWrap = (phrase: string): string => phrase.replaceAll(' ', '\u00A0');

@@ -6,6 +6,7 @@ import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Text } from '../ui/Text';
+import { MAX_OVERLAY_SCALE, MaxTextScale } from '../ui/text-scale';
 import { radius, readableWidth, space, usePalette } from '../ui/theme';
 import { useLineColour } from './line-colour';
 import { fitRoute } from './route-drawing';
@@ -73,9 +74,9 @@ function StopName({ name, share, edge }: { name: string; share: number; edge: { 
     <View style={[styles.band, edge]}>
       <View style={{ flexGrow: share }} />
       <View style={[styles.name, { backgroundColor: usePalette().ground }]}>
-        <Text variant="tag" maxFontSizeMultiplier={1.4}>
-          {name}
-        </Text>
+        <MaxTextScale value={MAX_OVERLAY_SCALE}>
+          <Text variant="tag">{name}</Text>
+        </MaxTextScale>
       </View>
       <View style={{ flexGrow: 1 - share }} />
     </View>

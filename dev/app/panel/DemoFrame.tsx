@@ -31,7 +31,7 @@ export const DemoFrame = observer(function DemoFrame({ controls, purchases, chil
           hitSlop={space.s}
           style={styles.strip}
         >
-          <Text variant="tag" colour="muted">
+          <Text variant="tag" colour="muted" maxFontSizeMultiplier={1.3} style={styles.summary}>
             {summary}
           </Text>
           <Icon glyph={isOpen ? ChevronUp : ChevronDown} colour="muted" size={14} />
@@ -45,5 +45,6 @@ export const DemoFrame = observer(function DemoFrame({ controls, purchases, chil
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs, minHeight: 28 },
+  summary: { flexShrink: 1, textAlign: 'center' },
   app: { flex: 1 },
 });

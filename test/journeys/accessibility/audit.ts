@@ -2,9 +2,12 @@ import { join } from 'node:path';
 import { expect } from 'vitest';
 import { findAxeViolations, findLayoutFaults } from '../support/accessibility.ts';
 
+const SMALL_PHONE = { width: 320, height: 640 };
+
+// Text is most likely to be cut off at 200%, and a control to be too small at 100%.
 const PROFILES = [
-  { name: '320 points wide', viewport: { width: 320, height: 640 }, fontScale: 1 },
-  { name: '200% text', viewport: { width: 375, height: 812 }, fontScale: 2 },
+  { name: '100% text', viewport: SMALL_PHONE, fontScale: 1 },
+  { name: '200% text', viewport: SMALL_PHONE, fontScale: 2 },
 ];
 
 export const clickButton = (page, name) => page.getByRole('button', { name }).first().click();

@@ -20,9 +20,9 @@ audit('rail boards', async ({ open, check }) => {
   await check(page, /^From /);
   await clickButton(page, 'Where to?');
   await check(page, 'Where the next trains end');
-  await page.getByRole('searchbox').fill('inverness');
-  await clickButton(page, 'Inverness, National Rail');
-  await check(page, 'No trains to Inverness');
+  await page.getByRole('searchbox').fill('middlesbrough');
+  await clickButton(page, 'Middlesbrough, National Rail');
+  await check(page, 'No trains to Middlesbrough');
 });
 
 audit('a rail service', async ({ open, check }) => {

@@ -3,7 +3,7 @@ import { clickButton, createAudit } from './audit.ts';
 
 const audit = createAudit(journeys());
 
-const preferences = { favourites: ['SOA', '940GZZLUKSX'] };
+const preferences = { favourites: ['SOA', 'WVH', '940GZZLUKSX'] };
 
 audit('stations', async ({ open, check }) => {
   const page = await open({ path: '/stations', preferences });

@@ -7,11 +7,14 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { dotted, spoken } from '../../ui/phrases';
-import { MAX_OVERLAY_SCALE, Text } from '../../ui/Text';
+import { dotted, preventWrap, spoken } from '../../ui/phrases';
+import { Text } from '../../ui/Text';
+import { useIsStacked } from '../../ui/text-scale';
 import { radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import type { ArStore } from '../ar-store';
+
+const MIN_SIDE_BY_SIDE_POINTS = 300;
 
 const ARROWS = {
   left: { glyph: ArrowLeft, advice: 'Turn left', flexDirection: 'row' },
@@ -35,11 +38,11 @@ const EdgeArrow = observer(function EdgeArrow({ store, edge }: { store: ArStore;
       <Card style={[styles.arrow, { flexDirection }]}>
         <Icon glyph={glyph} />
         <View style={styles.words}>
-          <Text variant="label" maxFontSizeMultiplier={MAX_OVERLAY_SCALE}>
+          <Text variant="label">
             {first.time} {first.destination}
           </Text>
-          <Text variant="tag" colour="muted" maxFontSizeMultiplier={MAX_OVERLAY_SCALE}>
-            {dotted(first.distance, more)}
+          <Text variant="tag" colour="muted">
+            {dotted(first.distance, more && preventWrap(more))}
           </Text>
         </View>
       </Card>
@@ -51,7 +54,7 @@ export function EdgeArrows({ store }: { store: ArStore }) {
   return (
     <>
       <EdgeArrow store={store} edge="top" />
-      <View style={styles.sides}>
+      <View style={[styles.sides, useIsStacked(MIN_SIDE_BY_SIDE_POINTS) && styles.wrapping]}>
         <EdgeArrow store={store} edge="left" />
         <EdgeArrow store={store} edge="right" />
       </View>
@@ -62,6 +65,7 @@ export function EdgeArrows({ store }: { store: ArStore }) {
 
 const styles = StyleSheet.create({
   sides: { flexDirection: 'row', alignItems: 'flex-end', gap: space.s, pointerEvents: 'box-none' },
+  wrapping: { flexWrap: 'wrap' },
   left: { flexShrink: 1 },
   right: { flexShrink: 1, marginLeft: 'auto' },
   top: { alignSelf: 'center' },

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { preventWrap } from '../../ui/phrases';
 import { Text } from '../../ui/Text';
 import type { TrainWords } from '../train-words';
 
@@ -14,7 +15,8 @@ export function TrainLines({ train }: { train: TrainWords }) {
         <Text variant="tag" colour={train.tone}>
           {train.status}
         </Text>
-        {` · ${train.distance} ± ${train.doubt}`}
+        {' · '}
+        {preventWrap(`${train.distance} ± ${train.doubt}`)}
       </Text>
     </View>
   );

@@ -9,8 +9,10 @@ import { ListRow } from '../../ui/ListRow';
 import { spoken } from '../../ui/phrases';
 import { PlatformBadge } from '../../ui/PlatformBadge';
 import { Text } from '../../ui/Text';
+import { MAX_OVERLAY_SCALE, MaxTextScale } from '../../ui/text-scale';
 import { readableWidth, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useRoomForText } from '../../ui/use-room-for-text';
 import type { ArStore } from '../ar-store';
 import { EdgeArrows } from '../labels/EdgeArrows';
 import { TrainLines } from '../labels/TrainLines';
@@ -51,6 +53,7 @@ const StationBar = observer(function StationBar({ store, name }: { store: ArStor
 /** The foot of the view: the edge arrows and the station, or whichever panel is open. */
 export const Foot = observer(function Foot({ store, lineUp }: { store: ArStore; lineUp: LineUp }) {
   const { panel, station } = store;
+  const linesWidth = useRoomForText(130);
   const close = () => store.open(null);
   if (!station) return null;
   if (panel === 'lineUp') return <LineUpPanel lineUp={lineUp} onClose={close} />;
@@ -63,8 +66,12 @@ export const Foot = observer(function Foot({ store, lineUp }: { store: ArStore; 
             label={spoken(beacon.sentence, beacon.platform && `Plat ${beacon.platform}`)}
             onPress={() => store.open(beacon)}
           >
-            <TrainLines train={beacon} />
-            <PlatformBadge platform={beacon.platform} />
+            <View style={styles.train}>
+              <View style={linesWidth}>
+                <TrainLines train={beacon} />
+              </View>
+              <PlatformBadge platform={beacon.platform} />
+            </View>
           </ListRow>
         ))}
       </Sheet>
@@ -72,10 +79,10 @@ export const Foot = observer(function Foot({ store, lineUp }: { store: ArStore; 
   }
   if (panel) return <TrainSheet key={panel.id} train={panel} onClose={close} />;
   return (
-    <>
+    <MaxTextScale value={MAX_OVERLAY_SCALE}>
       <EdgeArrows store={store} />
       <StationBar store={store} name={station.name} />
-    </>
+    </MaxTextScale>
   );
 });
 
@@ -90,5 +97,6 @@ const styles = StyleSheet.create({
     paddingRight: space.m,
   },
   station: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+  train: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
   count: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -12,6 +12,7 @@ import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { useEscapeKey, useHeadingFocus } from '../../ui/keyboard';
 import { Text } from '../../ui/Text';
+import { MAX_OVERLAY_SCALE, MaxTextScale } from '../../ui/text-scale';
 import { readableWidth, space } from '../../ui/theme';
 import type { Frames } from '../use-frames';
 import type { LineUp } from '../use-line-up';
@@ -56,23 +57,25 @@ export function LineUpPanel({ lineUp: { alignment, keep }, onClose }: { lineUp: 
   return (
     <Card style={styles.panel}>
       <ScrollView>
-        <Text ref={useHeadingFocus()} role="heading" aria-level={2} variant="strong">
-          Drag the white track onto the real rails
-        </Text>
-        <Text variant="detail" colour="muted">
-          Pinch to fit. Stay where you are.
-        </Text>
-        <View style={styles.steps}>
-          {STEPS.map(({ step, ...button }) => (
-            <IconButton key={button.label} {...button} onPress={() => alignment.set(step(alignment.get()))} />
-          ))}
-        </View>
-        <View style={styles.actions}>
-          <Button label="Reset" isQuiet onPress={() => alignment.set(UNALIGNED)} />
-          <View style={styles.main}>
-            <Button label="Done" onPress={finish} />
+        <MaxTextScale value={MAX_OVERLAY_SCALE}>
+          <Text ref={useHeadingFocus()} role="heading" aria-level={2} variant="strong">
+            Drag the white track onto the real rails
+          </Text>
+          <Text variant="detail" colour="muted">
+            Pinch to fit. Stay where you are.
+          </Text>
+          <View style={styles.steps}>
+            {STEPS.map(({ step, ...button }) => (
+              <IconButton key={button.label} {...button} onPress={() => alignment.set(step(alignment.get()))} />
+            ))}
           </View>
-        </View>
+          <View style={styles.actions}>
+            <Button label="Reset" isQuiet onPress={() => alignment.set(UNALIGNED)} />
+            <View style={styles.main}>
+              <Button label="Done" onPress={finish} />
+            </View>
+          </View>
+        </MaxTextScale>
       </ScrollView>
     </Card>
   );

@@ -5,6 +5,7 @@ import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { useEscapeKey, useHeadingFocus } from '../../ui/keyboard';
 import { Text } from '../../ui/Text';
+import { MAX_OVERLAY_SCALE, MaxTextScale } from '../../ui/text-scale';
 import { readableWidth, space } from '../../ui/theme';
 
 interface Props {
@@ -18,16 +19,18 @@ export function Sheet({ title, onClose, children }: Props) {
   return (
     <Card role="region" aria-label={title} onAccessibilityEscape={onClose} style={styles.sheet}>
       <View style={styles.head}>
-        <Text
-          ref={useHeadingFocus()}
-          role="heading"
-          aria-level={2}
-          aria-live="polite"
-          variant="heading"
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        <MaxTextScale value={MAX_OVERLAY_SCALE}>
+          <Text
+            ref={useHeadingFocus()}
+            role="heading"
+            aria-level={2}
+            aria-live="polite"
+            variant="heading"
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        </MaxTextScale>
         <IconButton label="Close" glyph={X} onPress={onClose} />
       </View>
       <ScrollView>{children}</ScrollView>

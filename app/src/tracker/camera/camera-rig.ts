@@ -7,14 +7,16 @@ import type { Instant } from '@train-times/core/time/instant';
 import type { SharedValue } from 'react-native-reanimated';
 
 const MOVE_MS = 450;
-/** A followed train rides above the middle of the map, clear of its card. */
-const FOLLOW_OFFSET = { x: 0, y: -72 };
+/** A followed train is at least this far above the middle of the map. */
+const FOLLOW_RISE_POINTS = 72;
 
 /** The moving camera. It lives on the UI thread, where gestures move it and each frame reads it. */
 export interface CameraRig {
   readonly viewport: SharedValue<Viewport>;
   readonly move: SharedValue<CameraMove | null>;
   readonly followed: SharedValue<Motion | null>;
+  /** The greatest y at which a followed train is clear of the controls and its card. */
+  readonly maxFollowY: SharedValue<number>;
   readonly isMotionReduced: boolean;
 }
 
@@ -60,7 +62,10 @@ export function advanceCamera(rig: CameraRig, now: Instant): void {
   const move = rig.move.get();
   const followed = rig.followed.get();
   let to: Camera = move?.to ?? rig.viewport.get();
-  if (followed) to = panned({ ...toWorld(locate(followed, now, blankWhereabouts())), zoom: to.zoom }, FOLLOW_OFFSET);
+  if (followed) {
+    const y = Math.min(-FOLLOW_RISE_POINTS, rig.maxFollowY.get() - rig.viewport.get().height / 2);
+    to = panned({ ...toWorld(locate(followed, now, blankWhereabouts())), zoom: to.zoom }, { x: 0, y });
+  }
   const camera = move ? cameraDuring({ ...move, to }, Date.now()) : to;
   place(rig, camera);
   if (move && camera === to) rig.move.set(null);

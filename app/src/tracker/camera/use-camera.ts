@@ -4,8 +4,9 @@ import type { Motion } from '@train-times/core/motion/motion';
 import { reaction } from 'mobx';
 import { useEffect, useMemo } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
+import { useReducedMotion } from '../../platform/reduced-motion';
 import type { TrackerStore } from '../tracker-store';
 import { moveTo, panBy, type CameraRig } from './camera-rig';
 
@@ -21,10 +22,11 @@ export function useCamera(store: TrackerStore) {
   const viewport = useSharedValue<Viewport>({ x: 0, y: 0, zoom: MIN_ZOOM, width: 0, height: 0 });
   const move = useSharedValue<CameraMove | null>(null);
   const followed = useSharedValue<Motion | null>(null);
+  const maxFollowY = useSharedValue(Infinity);
   const isMotionReduced = useReducedMotion();
   const rig = useMemo<CameraRig>(
-    () => ({ viewport, move, followed, isMotionReduced }),
-    [viewport, move, followed, isMotionReduced],
+    () => ({ viewport, move, followed, maxFollowY, isMotionReduced }),
+    [viewport, move, followed, maxFollowY, isMotionReduced],
   );
 
   useEffect(() => {
