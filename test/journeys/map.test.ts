@@ -61,7 +61,8 @@ test('a train that left at 10:00 and is due at 10:10 is half-way along the track
 });
 
 test('a train last reported 20 minutes ago is grey, and a tap on it says that it is stale', async ({ open }) => {
-  const { page, map, landmark } = await openOnLandmark(open);
+  // Selecting the train pans the map. With reduced motion, the next tap cannot stop that pan part-way.
+  const { page, map, landmark } = await openOnLandmark(open, { isMotionReduced: true });
   expect(landmark.colour).toBe('grey');
 
   await map.tap(landmark);
@@ -70,6 +71,7 @@ test('a train last reported 20 minutes ago is grey, and a tap on it says that it
   await map.tap({ x: 20, y: 420 });
   await card.waitFor({ state: 'detached' });
 
+  await expect.poll(map.markers).toHaveLength(1);
   await map.tap((await map.markers())[0]);
   await card.getByRole('button', { name: 'Service details' }).click();
   await page.waitForURL(/\/service\/CYP-/);
