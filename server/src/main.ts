@@ -4,6 +4,7 @@ import { pino } from 'pino';
 import { connectDatabase } from './database/connect.ts';
 import { migrate } from './database/migrate.ts';
 import { describeError } from './describe-error.ts';
+import { startLiveDataThread } from './live-data/thread.ts';
 import { createServer } from './server.ts';
 import { exitWithError, readSettingsOrExit } from './startup.ts';
 
@@ -19,7 +20,8 @@ await sql`select 1`.execute(db).catch((error: unknown) => {
 });
 await migrate(db);
 
-const server = await createServer({ settings, clock: Date, db, log });
+const liveData = await startLiveDataThread(new URL('./live-data/worker-main.ts', import.meta.url));
+const server = await createServer({ settings, clock: Date, db, log, liveData });
 closeWithGrace({ delay: SHUTDOWN_GRACE_MS, logger: log }, async ({ err, signal }) => {
   if (err) log.fatal({ err }, 'Stopping after an error');
   else log.info({ signal }, 'Stopping');

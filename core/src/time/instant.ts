@@ -20,3 +20,6 @@ export function toIso(instant: Instant | null): string | null;
 export function toIso(instant: Instant | null): string | null {
   return instant === null ? null : isoCache.memo(instant);
 }
+
+/** False if the clock has been set back to before `start`. */
+export const isWithin = (spanMs: number, start: Instant, now: Instant): boolean => now >= start && now - start < spanMs;

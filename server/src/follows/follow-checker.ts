@@ -6,15 +6,16 @@ import type { FollowState } from '@train-times/core/follow/state-schema';
 import type { Clock } from '@train-times/core/time/instant';
 import { isDeepStrictEqual } from 'node:util';
 import type { Logger } from 'pino';
+import type { LiveData } from '../live-data/live-data.ts';
 import { getNextCheckAt } from './check-schedule.ts';
 import type { FollowRepository, LeasedFollow, LeaseRelease } from './follow-repository.ts';
 import type { PushResult, PushSender, PushSenders } from './push/push-sender.ts';
-import type { RailParts } from './read-service.ts';
 
 /** A repeat replaces the notification but can sound again, so the repeats of what may have been delivered are bounded. */
 export const MAX_UNCONFIRMED_SENDS = 2;
 
-export interface FollowParts extends RailParts {
+export interface FollowParts {
+  readonly liveData: LiveData;
   readonly repository: FollowRepository;
   readonly senders: PushSenders;
   readonly clock: Clock;
@@ -40,9 +41,9 @@ export class FollowChecker {
   }
 
   /** Returns what the caller must pass to `releaseLeases`, or null if the follow has finished and been deleted. */
-  async check(service: ServiceDetail | null): Promise<LeaseRelease | null> {
+  async check(service: ServiceDetail | null, hasWholeRailway: boolean): Promise<LeaseRelease | null> {
     const { follow } = this;
-    const { repository, rail, clock } = this.parts;
+    const { repository, clock } = this.parts;
     const state = updateFollowState(follow.state, service, follow.stop, clock.now());
 
     await this.sendAlerts(state);
@@ -52,7 +53,7 @@ export class FollowChecker {
       await repository.deleteFollow(follow);
       return null;
     }
-    const nextCheckAt = getNextCheckAt(state, clock.now(), rail.hasWholeRailway());
+    const nextCheckAt = getNextCheckAt(state, clock.now(), hasWholeRailway);
     return { follow, state, isPublished: publication === 'accepted', nextCheckAt };
   }
 

@@ -4,7 +4,6 @@ import { nullIfUnavailable } from '../feeds/feed-unavailable.ts';
 import { pause, repeat } from '../railway/stream/repeat.ts';
 import { FollowChecker, type FollowParts } from './follow-checker.ts';
 import type { LeasedFollow, LeaseRelease } from './follow-repository.ts';
-import { readService } from './read-service.ts';
 
 /** Each batch waits for its slowest push, so a larger one shortens a round. It also blocks the event loop for longer. */
 const BATCH_SIZE = 200;
@@ -14,12 +13,13 @@ const PURGE_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Reads the service once for all of its `follows`. A follow whose check fails is retried when its lease expires. */
 async function checkService(parts: FollowParts, serviceId: string, follows: LeasedFollow[]): Promise<LeaseRelease[]> {
-  const { clock, log } = parts;
-  const service = readService(parts, serviceId, clock).catch(nullIfUnavailable);
+  const { liveData, log } = parts;
+  const hasWholeRailway = await liveData.hasWholeRailway();
+  const service = liveData.readService(serviceId).catch(nullIfUnavailable);
 
   async function checkFollow(follow: LeasedFollow): Promise<LeaseRelease | null> {
     try {
-      return await new FollowChecker(parts, follow).check(await service);
+      return await new FollowChecker(parts, follow).check(await service, hasWholeRailway);
     } catch (error) {
       // Only the message is logged: a database error's details can include a token.
       log.error({ reason: (error as Error).message }, 'Could not check a follow');

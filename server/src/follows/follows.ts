@@ -2,13 +2,14 @@ import type { Clock } from '@train-times/core/time/instant';
 import type { Logger } from 'pino';
 import type { Database } from '../database/connect.ts';
 import type { Api } from '../http/api.ts';
+import type { LiveData } from '../live-data/live-data.ts';
 import { FollowRepository } from './follow-repository.ts';
 import { startFollowWorker } from './follow-worker.ts';
-import type { RailParts } from './read-service.ts';
 import { registerFollowRoutes } from './routes.ts';
 import type { FollowSettings } from './settings.ts';
 
-interface FollowsOptions extends RailParts {
+interface FollowsOptions {
+  readonly liveData: LiveData;
   readonly db: Database;
   readonly clock: Clock;
   readonly log: Logger;
@@ -24,9 +25,9 @@ async function loadSenders({ apns, fcm, timeoutMs }: FollowSettings, clock: Cloc
 
 /** Adds the follow routes to `api`, and runs the push worker until `api` closes. */
 export async function registerFollows(api: Api, settings: FollowSettings, options: FollowsOptions): Promise<void> {
-  const { rail, stations, db, clock, log } = options;
+  const { liveData, db, clock, log } = options;
   const senders = await loadSenders(settings, clock);
-  const parts = { rail, stations, repository: new FollowRepository(db), senders, clock, log };
+  const parts = { liveData, repository: new FollowRepository(db), senders, clock, log };
 
   registerFollowRoutes(api, parts);
   const stopWorker = startFollowWorker(parts);

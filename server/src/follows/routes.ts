@@ -6,12 +6,11 @@ import { createAlertHistory } from '@train-times/core/follow/alerts';
 import { getFollowState } from '@train-times/core/follow/state';
 import { findOnwardStop } from '@train-times/core/follow/stops';
 import * as z from 'zod';
+import { refuseService } from '../answers/lookups.ts';
 import type { Api } from '../http/api.ts';
 import { ApiError } from '../http/errors.ts';
-import { refuseService } from '../http/inputs.ts';
 import type { FollowParts } from './follow-checker.ts';
 import type { FollowKey } from './follow-repository.ts';
-import { readService } from './read-service.ts';
 
 const PATH = '/follows/:id';
 
@@ -41,8 +40,8 @@ function updateTokens({ senders, repository }: FollowParts, key: FollowKey, toke
 }
 
 async function createFollow(parts: FollowParts, key: FollowKey, request: FollowRequest): Promise<void> {
-  const { repository, clock } = parts;
-  const service = (await readService(parts, request.serviceId, clock)) ?? refuseService();
+  const { liveData, repository, clock } = parts;
+  const service = (await liveData.readService(request.serviceId)) ?? refuseService();
   const stop = findOnwardStop(service, request.stop);
   if (!stop) throw new ApiError('unknown_station', `The service has no onward call at ${request.stop.stationId}.`);
 

@@ -22,13 +22,17 @@ const STATUS_BY_CODE = {
   unavailable: 503,
 };
 
+export type ErrorCode = keyof typeof STATUS_BY_CODE;
+
 /** A refusal whose message is meant for the caller. */
 export class ApiError extends Error {
+  readonly code: ErrorCode;
   readonly statusCode: number;
   readonly answer: ErrorAnswer;
 
-  constructor(code: keyof typeof STATUS_BY_CODE, message: string) {
+  constructor(code: ErrorCode, message: string) {
     super(message);
+    this.code = code;
     this.statusCode = STATUS_BY_CODE[code];
     this.answer = { error: { code, message } };
   }

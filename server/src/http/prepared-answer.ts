@@ -1,9 +1,9 @@
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
-import { hash } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import { promisify } from 'node:util';
 import { brotliCompress, brotliDecompress, constants, gunzip, gzip } from 'node:zlib';
+import { fingerprint } from '../fingerprint.ts';
 import { CORS_HEADERS } from './common-headers.ts';
 
 // Higher qualities save a few percent more, and take many times as long.
@@ -38,25 +38,20 @@ interface Variant {
   readonly body: string | Buffer;
 }
 
-export const fingerprint = (text: string): string => hash('sha1', text, 'base64url').slice(0, 16);
-
 function writeVariant({ raw, server }: FastifyReply, { status, rawHeaders, body }: Variant): void {
   raw.writeHead(status, [...rawHeaders, 'date', server.getHttpDate()]).end(body, 'latin1');
 }
 
 /** JSON that is serialised once and compressed once an encoding, however often it is sent. */
 export class PreparedAnswer {
-  readonly jsonLength: number;
   private readonly tag: string;
   private readonly rawHeaders: readonly string[];
   private readonly variants: Partial<Record<Encoding, Variant | Promise<Variant>>> = {};
   private readJson: () => Promise<Buffer>;
 
-  /** Answers of the same `substance` share an ETag, so a caller who has one is not sent another. */
-  constructor(json: string, headers: Readonly<Record<string, string>>, substance = json) {
-    this.jsonLength = json.length;
+  constructor(json: string, headers: Readonly<Record<string, string>>, entityTag = fingerprint(json)) {
     this.readJson = () => Promise.resolve(Buffer.from(json));
-    this.tag = `"${fingerprint(substance)}"`;
+    this.tag = `"${entityTag}"`;
     const allHeaders = { ...CORS_HEADERS, ...headers, etag: `W/${this.tag}`, vary: 'Accept-Encoding' };
     this.rawHeaders = Object.entries(allHeaders).flat();
   }

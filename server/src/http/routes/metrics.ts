@@ -3,10 +3,11 @@ import { SECOND_MS } from '@train-times/core/time/instant';
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import type { LiveData } from '../../live-data/live-data.ts';
 import type { Api } from '../api.ts';
 import { ApiError } from '../errors.ts';
 
-type GetFeedHealth = () => Record<string, FeedHealth>;
+type GetFeedHealth = LiveData['getFeedHealth'];
 
 const DURATION_BUCKETS_SECONDS = [0.001, 0.005, 0.025, 0.1, 0.5, 2, 10];
 const PRIVATE_RANGES = ['loopback', 'private', 'uniqueLocal'];
@@ -41,9 +42,10 @@ function registerFeedGauges(registry: Registry, getFeedHealth: GetFeedHealth): v
       help,
       labelNames: ['feed'],
       registers: [registry],
-      collect() {
+      async collect() {
+        const healthByFeed = await getFeedHealth();
         this.reset();
-        for (const [feed, health] of Object.entries(getFeedHealth())) {
+        for (const [feed, health] of Object.entries(healthByFeed)) {
           const value = getValue(health);
           if (value !== null) this.set({ feed }, value);
         }

@@ -1,9 +1,10 @@
 import { errorAnswer } from '@train-times/core/api/common';
 import { stationsAnswer, type StationsAnswer } from '@train-times/core/api/stations';
+import { StationDirectory } from '@train-times/core/stations/station-directory';
+import { stationTable } from '@train-times/data/stations';
 import * as z from 'zod';
 import type { Api } from '../api.ts';
 import { PreparedAnswer } from '../prepared-answer.ts';
-import type { RouteParts } from '../route-parts.ts';
 
 const schema = {
   summary: 'Every rail and Underground station',
@@ -16,8 +17,8 @@ const schema = {
 const prepare = (answer: StationsAnswer) =>
   new PreparedAnswer(JSON.stringify(answer), { 'cache-control': 'public, max-age=0, s-maxage=3600' });
 
-export function stationsRoute(api: Api, { stations }: RouteParts): void {
-  const { version, all } = stations;
+export function stationsRoute(api: Api): void {
+  const { version, all } = new StationDirectory(stationTable);
   const current = prepare({ version });
   const whole = prepare({ version, stations: [...all] });
   api.get('/stations', { schema }, ({ query }, reply) => (query.version === version ? current : whole).send(reply));

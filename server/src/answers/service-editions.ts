@@ -3,7 +3,7 @@ import type { ServiceDetail } from '@train-times/core/api/service';
 import type { ServiceChanges } from '@train-times/core/api/service-changes';
 import { LRUCache } from 'lru-cache';
 import { isDeepStrictEqual } from 'node:util';
-import { fingerprint } from './prepared-answer.ts';
+import { fingerprint } from '../fingerprint.ts';
 
 type Detail = Omit<ServiceDetail, keyof FeedAnswer>;
 type Changes = Omit<ServiceChanges, keyof FeedAnswer>;
