@@ -53,7 +53,7 @@ export async function createApi(settings: Settings, clock: Clock, log: FastifyBa
   await registerCommonHeaders(api, clock);
   registerRateLimit(api, settings.rateLimitPerMinute);
   await api.register(swagger, {
-    openapi: { openapi: '3.1.0', info: { title: 'Train Times', version: '1.0.0' } },
+    openapi: { openapi: '3.1.0', info: { title: 'Train Times', version: '1.1.0' } },
     transform: jsonSchemaTransform,
     transformObject: jsonSchemaTransformObject,
   });
