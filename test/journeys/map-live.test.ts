@@ -48,7 +48,7 @@ test('the camera follows a tracked train until the map is dragged', async ({ ope
   await page.mouse.wheel(0, -3000);
   await expect.poll(map.words).toMatch(/ \d+ m across/);
   await page.waitForTimeout(1000);
-  expect(await isHeld()).toBe(true);
+  await expect.poll(isHeld).toBe(true);
 
   await map.drag({ x: 100, y: 200 }, { x: 80, y: 0 });
   await page.getByRole('switch', { name: 'Keep in view', checked: false }).waitFor();
