@@ -1,4 +1,5 @@
 import Fastify from 'fastify';
+import { setImmediate } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { AnswerBuilder } from '../answers/answer-builder.ts';
 import { AnswerCache } from './answer-cache.ts';
@@ -80,15 +81,18 @@ describe.each([
 
 test('a saturated server refreshes an answer in the background before it expires', async () => {
   const { askAt } = await setUpWithUpdate({ isSaturated: true, cachedMegabytes: 40 });
-  await askAt(8000);
-  expect(await askAt(8001)).toMatchObject({ value: 'second', madeAt: 8000 });
+  expect(await askAt(8000)).toMatchObject({ value: 'first' });
+  await expect.poll(() => askAt(8000)).toMatchObject({ value: 'second' });
 });
 
 test('a failed background refresh is not retried until the answer expires', async () => {
   const { source, askAt } = await setUpWithUpdate({ isSaturated: true, cachedMegabytes: 40 });
   source.beforeRead = () => Promise.reject(new Error('The feed failed'));
   await askAt(8000);
-  expect([(await askAt(9000)).value, source.reads]).toEqual(['first', 1]);
+  await expect.poll(() => source.reads).toBe(1);
+  expect(await askAt(9000)).toMatchObject({ value: 'first' });
+  await setImmediate();
+  expect(source.reads).toBe(1);
   expect(await askAt(11_000)).toMatchObject({ statusCode: 500 });
 });
 
