@@ -12,7 +12,7 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-// Rail times are whole minutes, so the same few recur, and `toISOString` is ten times slower than a look-up.
+// Rail times are whole minutes, so the same few recur, and `toISOString` is slower than a look-up.
 const isoCache = new LRUCache<Instant, string>({ max: 3000, memoMethod: (instant) => new Date(instant).toISOString() });
 
 export function toIso(instant: Instant): string;

@@ -12,9 +12,13 @@ const MAX_LIFETIME_MS = DAY_MS;
 const PURGE_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Reads the service once for all of its `follows`. A follow whose check fails is retried when its lease expires. */
-async function checkService(parts: FollowParts, serviceId: string, follows: LeasedFollow[]): Promise<LeaseRelease[]> {
+async function checkService(
+  parts: FollowParts,
+  serviceId: string,
+  follows: LeasedFollow[],
+  hasWholeRailway: boolean,
+): Promise<LeaseRelease[]> {
   const { liveData, log } = parts;
-  const hasWholeRailway = await liveData.hasWholeRailway();
   const service = liveData.readService(serviceId).catch(nullIfUnavailable);
 
   async function checkFollow(follow: LeasedFollow): Promise<LeaseRelease | null> {
@@ -33,8 +37,11 @@ async function checkDueFollows(parts: FollowParts, providers: PushProvider[], si
   const { repository, clock } = parts;
   while (!signal.aborted) {
     const batch = await repository.leaseDueFollows(providers, clock.now(), BATCH_SIZE);
+    const hasWholeRailway = await parts.liveData.hasWholeRailway();
     const followsByService = Map.groupBy(batch, ({ serviceId }) => serviceId);
-    const checks = [...followsByService].map(([serviceId, follows]) => checkService(parts, serviceId, follows));
+    const checks = [...followsByService].map(([serviceId, follows]) =>
+      checkService(parts, serviceId, follows, hasWholeRailway),
+    );
     await repository.releaseLeases((await Promise.all(checks)).flat());
     if (batch.length < BATCH_SIZE) return;
   }

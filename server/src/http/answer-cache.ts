@@ -96,13 +96,13 @@ export class AnswerCache {
   private refreshOnce(request: AnswerRequest, url: string): Promise<PreparedAnswer> {
     const key = getKey(request);
     const pending =
-      this.pendingRefreshes.get(key) ?? this.refresh(request, url).finally(() => this.pendingRefreshes.delete(key));
+      this.pendingRefreshes.get(key) ??
+      this.refresh(key, request, url).finally(() => this.pendingRefreshes.delete(key));
     this.pendingRefreshes.set(key, pending);
     return pending;
   }
 
-  private async refresh(request: AnswerRequest, url: string): Promise<PreparedAnswer> {
-    const key = getKey(request);
+  private async refresh(key: string, request: AnswerRequest, url: string): Promise<PreparedAnswer> {
     const cached = this.entriesByKey.get(key);
     const { buildId, validatedAt, content } = await this.liveData.buildAnswer(request, cached?.buildId);
     const validity = { validatedAt, hasRefreshedAhead: false };

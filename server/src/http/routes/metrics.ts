@@ -7,8 +7,6 @@ import type { LiveData } from '../../live-data/live-data.ts';
 import type { Api } from '../api.ts';
 import { ApiError } from '../errors.ts';
 
-type GetFeedHealth = LiveData['getFeedHealth'];
-
 const DURATION_BUCKETS_SECONDS = [0.001, 0.005, 0.025, 0.1, 0.5, 2, 10];
 const PRIVATE_RANGES = ['loopback', 'private', 'uniqueLocal'];
 
@@ -35,23 +33,21 @@ const FEED_GAUGES: { name: string; help: string; getValue: (health: FeedHealth) 
   },
 ];
 
-function registerFeedGauges(registry: Registry, getFeedHealth: GetFeedHealth): void {
-  for (const { name, help, getValue } of FEED_GAUGES) {
-    new Gauge({
-      name,
-      help,
-      labelNames: ['feed'],
-      registers: [registry],
-      async collect() {
-        const healthByFeed = await getFeedHealth();
-        this.reset();
-        for (const [feed, health] of Object.entries(healthByFeed)) {
-          const value = getValue(health);
-          if (value !== null) this.set({ feed }, value);
-        }
-      },
-    });
-  }
+/** Returns a function that updates the gauges. */
+function registerFeedGauges(registry: Registry): (healthByFeed: Record<string, FeedHealth>) => void {
+  const gauges = FEED_GAUGES.map(({ name, help, getValue }) => ({
+    gauge: new Gauge({ name, help, labelNames: ['feed'], registers: [registry] }),
+    getValue,
+  }));
+  return (healthByFeed) => {
+    for (const { gauge, getValue } of gauges) {
+      gauge.reset();
+      for (const [feed, health] of Object.entries(healthByFeed)) {
+        const value = getValue(health);
+        if (value !== null) gauge.set({ feed }, value);
+      }
+    }
+  };
 }
 
 /** A reverse proxy also connects from a private address, but it adds a forwarding header. */
@@ -61,10 +57,10 @@ function isInternalRequest({ headers, socket }: FastifyRequest): boolean {
 }
 
 /** Serves Prometheus metrics. Call it before registering the routes that it should measure. */
-export function registerMetrics(api: Api, getFeedHealth: GetFeedHealth): void {
+export function registerMetrics(api: Api, getFeedHealth: LiveData['getFeedHealth']): void {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
-  registerFeedGauges(registry, getFeedHealth);
+  const updateFeedGauges = registerFeedGauges(registry);
 
   const requestDuration = new Histogram({
     name: 'http_request_duration_seconds',
@@ -84,6 +80,7 @@ export function registerMetrics(api: Api, getFeedHealth: GetFeedHealth): void {
     if (!isInternalRequest(request)) {
       throw new ApiError('not_found', '/metrics is served only to direct connections from private addresses.');
     }
+    updateFeedGauges(await getFeedHealth());
     void reply.header('cache-control', 'no-store').type(registry.contentType);
     return registry.metrics();
   });

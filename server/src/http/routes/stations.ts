@@ -1,6 +1,5 @@
 import { errorAnswer } from '@train-times/core/api/common';
 import { stationsAnswer, type StationsAnswer } from '@train-times/core/api/stations';
-import { StationDirectory } from '@train-times/core/stations/station-directory';
 import { stationTable } from '@train-times/data/stations';
 import * as z from 'zod';
 import type { Api } from '../api.ts';
@@ -18,8 +17,8 @@ const prepare = (answer: StationsAnswer) =>
   new PreparedAnswer(JSON.stringify(answer), { 'cache-control': 'public, max-age=0, s-maxage=3600' });
 
 export function stationsRoute(api: Api): void {
-  const { version, all } = new StationDirectory(stationTable);
+  const { version, stations } = stationTable;
   const current = prepare({ version });
-  const whole = prepare({ version, stations: [...all] });
+  const whole = prepare({ version, stations: [...stations] });
   api.get('/stations', { schema }, ({ query }, reply) => (query.version === version ? current : whole).send(reply));
 }

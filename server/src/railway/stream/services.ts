@@ -19,7 +19,7 @@ const PURGE_INTERVAL_MS = 3 * MINUTE_MS;
 
 /**
  * Builds services on demand, and caches each until one of its source trains changes or it goes unread. They are cached
- * in the trains' slots, because a board reads hundreds of them and a keyed cache would double its cost.
+ * in the trains' slots, because a board reads hundreds of them and already holds their slots.
  */
 export class Services {
   private readonly state: StreamState;
